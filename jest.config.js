@@ -14,5 +14,6 @@ module.exports = {
     projects: [
         createNodeProject('unit', ['<rootDir>/{src,modules,dev,plugins,scripts}/**/*.test.ts']),
         createNodeProject('integration', ['<rootDir>/test/integration/**/*.test.ts']),
+        createNodeProject('native', ['<rootDir>/test/native/**/*.test.ts']),
     ],
 };
