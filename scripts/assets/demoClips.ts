@@ -8,7 +8,7 @@ import { encodeClip, extractStill } from './ffmpeg';
 const SCENE_NAMES = ['sunset', 'dahlia', 'marble', 'ridges'];
 const CLIP_SIZE = { width: 720, height: 1280 };
 const FRAME_COUNT = 4 * FPS;
-const CRF = 24;
+const CRF = 26;
 const STILL_SECONDS = 1;
 const STILL_WIDTH = 360;
 
