@@ -1,0 +1,72 @@
+import { sortBy } from 'es-toolkit';
+import { randomUUID } from 'expo-crypto';
+import { z } from 'zod';
+
+import type { Clip } from '@/domain/project';
+import type { RecordStore, Services } from '@/services/types';
+
+import { createClip } from './clipFiles';
+import { listKeySuffixes, readJsonRecord } from './jsonRecords';
+import { getClipDirectory, getSourcePath, toAbsolutePath } from './paths';
+
+const KEY_PREFIX = 'take/';
+
+const pendingTakeSchema = z.object({
+    projectId: z.uuid(),
+    clipId: z.uuid(),
+    /** Where the camera wrote the take, relative to the cache directory. */
+    cachePath: z.string(),
+    recordedAt: z.iso.datetime(),
+});
+
+/** A recording that no project record refers to yet. */
+export type PendingTake = z.infer<typeof pendingTakeSchema>;
+
+/** Returns the pending takes, oldest first. */
+export function listPendingTakes(records: RecordStore): PendingTake[] {
+    const takes = listKeySuffixes(records, KEY_PREFIX).flatMap(
+        (clipId) =>
+            pendingTakeSchema.safeParse(readJsonRecord(records, KEY_PREFIX + clipId)).data ?? [],
+    );
+    return sortBy(takes, ['recordedAt']);
+}
+
+/** A second call with the same `recordedPath` returns the same take. */
+export function registerTake(
+    { records, files }: Services,
+    projectId: string,
+    recordedPath: string,
+): PendingTake {
+    const cachePath = recordedPath.slice(`${files.cacheDirectory}/`.length);
+    const take = listPendingTakes(records).find((pending) => pending.cachePath === cachePath) ?? {
+        projectId,
+        clipId: randomUUID(),
+        cachePath,
+        recordedAt: new Date().toISOString(),
+    };
+    records.setRecord(KEY_PREFIX + take.clipId, JSON.stringify(take));
+    return take;
+}
+
+export function unregisterTake(records: RecordStore, take: PendingTake): void {
+    records.deleteRecord(KEY_PREFIX + take.clipId);
+}
+
+/** Moves the take into its project, unless an earlier attempt did, and creates its clip. */
+export async function createTakeClip(services: Services, take: PendingTake): Promise<Clip> {
+    const { files } = services;
+    const { projectId, clipId, cachePath } = take;
+    const recordedPath = `${files.cacheDirectory}/${cachePath}`;
+    const sourcePath = getSourcePath(projectId, clipId, cachePath);
+    if (files.getFileInfo(recordedPath)) {
+        files.createDirectory(toAbsolutePath(files, getClipDirectory(projectId, clipId)));
+        await files.moveFile(recordedPath, toAbsolutePath(files, sourcePath));
+    }
+    return createClip(services, { id: clipId, projectId, origin: 'camera', sourcePath });
+}
+
+export function discardTake({ records, files }: Services, take: PendingTake): void {
+    files.deleteFile(`${files.cacheDirectory}/${take.cachePath}`);
+    files.deleteDirectory(toAbsolutePath(files, getClipDirectory(take.projectId, take.clipId)));
+    unregisterTake(records, take);
+}
