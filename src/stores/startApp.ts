@@ -1,0 +1,33 @@
+import { attempt } from 'es-toolkit';
+
+import { APP_VERSION } from '@/constants/app';
+import type { Services } from '@/services/types';
+import { deleteTemporaryFiles } from '@/storage/cache';
+import { deleteExportJob } from '@/storage/exportJobRecord';
+import { completeDeletions } from '@/storage/pendingDeletions';
+
+import { createStores, type Stores } from './createStores';
+
+export interface App {
+    services: Services;
+    stores: Stores;
+    wasExportInterrupted: boolean;
+    /** Resolves once the takes that the previous run did not save are in their projects. */
+    takeRecovery: Promise<void>;
+}
+
+/** Loads the stored state and finishes what the previous run left undone. Call it once. */
+export function startApp(services: Services): App {
+    const stores = createStores(services);
+    // No clean-up step may prevent the start; one that fails runs again at the next start.
+    attempt(() => completeDeletions(services));
+    attempt(() => deleteTemporaryFiles(services));
+    attempt(() => stores.settings.updateSettings({ lastAppVersion: APP_VERSION }));
+    const [, wasExportInterrupted] = attempt(() => deleteExportJob(services.records));
+    return {
+        services,
+        stores,
+        wasExportInterrupted: wasExportInterrupted ?? false,
+        takeRecovery: stores.takes.recoverTakes(),
+    };
+}
