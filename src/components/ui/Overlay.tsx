@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { Pressable } from 'react-native';
+import { ReactNativeModal, type ModalProps } from 'react-native-modal';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import { MOTION_DURATION_MS, tw } from '@/constants/theme';
+
+type OverlayProps = Partial<ModalProps> &
+    Pick<ModalProps, 'children' | 'isVisible'> & {
+        onClose: () => void;
+        /** False while closing would discard typed text. */
+        closesOnBackdropPress?: boolean;
+    };
+
+/** The modal under Sheet and Dialog. The backdrop and Android's Back button close it. */
+export function Overlay({
+    onClose,
+    closesOnBackdropPress = true,
+    ...modalProps
+}: OverlayProps): ReactElement {
+    const frame = useSafeAreaFrame();
+    // react-native-animatable treats a duration of 0 as unset.
+    const durationMs = useReducedMotion() ? 1 : MOTION_DURATION_MS;
+    return (
+        <ReactNativeModal
+            statusBarTranslucent
+            useNativeDriverForBackdrop
+            deviceWidth={frame.width}
+            deviceHeight={frame.height}
+            animationInTiming={durationMs}
+            animationOutTiming={durationMs}
+            backdropTransitionInTiming={durationMs}
+            backdropTransitionOutTiming={durationMs}
+            backdropOpacity={0.65}
+            customBackdrop={
+                <Pressable
+                    role="button"
+                    aria-label="Dismiss"
+                    style={tw`flex-1 bg-background`}
+                    disabled={!closesOnBackdropPress}
+                    onPress={onClose}
+                />
+            }
+            onBackButtonPress={onClose}
+            {...modalProps}
+        />
+    );
+}

@@ -1,0 +1,45 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { tw } from '@/constants/theme';
+
+import { AppText } from './AppText';
+import { Slider, type SliderProps } from './Slider';
+
+interface SliderRowProps extends Omit<SliderProps, 'valueText' | 'onDrag' | 'style'> {
+    formatValue: (value: number) => string;
+    /** Shown instead of the label. */
+    heading?: ReactNode;
+}
+
+/** A slider under its label and current value. */
+export function SliderRow({
+    formatValue,
+    heading,
+    onCommit,
+    ...sliderProps
+}: SliderRowProps): ReactElement {
+    const [draggedValue, setDraggedValue] = useState<number | null>(null);
+    const valueText = formatValue(draggedValue ?? sliderProps.value);
+
+    function handleCommit(value: number): void {
+        setDraggedValue(null);
+        onCommit(value);
+    }
+
+    return (
+        <View>
+            <View style={tw`flex-row items-center justify-between gap-2`}>
+                {heading ?? <AppText aria-hidden>{sliderProps.label}</AppText>}
+                <AppText variant="monoSmall">{valueText}</AppText>
+            </View>
+            <Slider
+                {...sliderProps}
+                valueText={valueText}
+                onDrag={setDraggedValue}
+                onCommit={handleCommit}
+                style={tw`-mt-1.5`}
+            />
+        </View>
+    );
+}
