@@ -1,0 +1,78 @@
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { FormatControls } from '@/components/export/FormatControls';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { HeaderTitle, ScreenHeader } from '@/components/ui/ScreenHeader';
+import { Sheet } from '@/components/ui/Sheet';
+import { Touchable } from '@/components/ui/Touchable';
+import { tw } from '@/constants/theme';
+import { ASPECTS } from '@/domain/exportSettings';
+import { formatCount } from '@/domain/format';
+import type { Project } from '@/domain/project';
+import { useStores } from '@/hooks/useApp';
+import { useProjectEdits } from '@/hooks/useProjectEdits';
+
+export function EditorHeader({ project }: { project: Project }): ReactElement {
+    const history = useStore(useStores().editor, (state) => state.histories[project.id]);
+    const { undoEdit, redoEdit } = useProjectEdits(project.id);
+    const [isSheetVisible, setIsSheetVisible] = useState(false);
+    const subtitle = `${formatCount(project.clips.length, 'clip')} · ${ASPECTS[project.exportAspect].ratioLabel}`;
+
+    function closeSheet(): void {
+        setIsSheetVisible(false);
+    }
+
+    return (
+        <>
+            <ScreenHeader
+                actions={
+                    <>
+                        <IconButton
+                            icon="arrow-undo-outline"
+                            label="Undo"
+                            disabled={!history?.undoStack.length}
+                            onPress={undoEdit}
+                        />
+                        <IconButton
+                            icon="arrow-redo-outline"
+                            label="Redo"
+                            disabled={!history?.redoStack.length}
+                            onPress={redoEdit}
+                        />
+                    </>
+                }>
+                <Touchable
+                    aria-label={`${project.name}, ${subtitle}. Aspect and quality`}
+                    onPress={() => setIsSheetVisible(true)}
+                    style={tw`min-h-11 justify-center`}>
+                    <HeaderTitle title={project.name} />
+                    <View style={tw`flex-row items-center justify-center gap-1`}>
+                        <AppText variant="caption" color="textMuted" numberOfLines={1}>
+                            {subtitle}
+                        </AppText>
+                        <Icon name="chevron-down" size={12} color="textMuted" />
+                    </View>
+                </Touchable>
+            </ScreenHeader>
+            <Sheet isVisible={isSheetVisible} onClose={closeSheet}>
+                <View style={tw`gap-2 px-4`}>
+                    <View style={tw`mb-2 gap-1`}>
+                        <AppText role="heading" variant="title">
+                            Aspect and quality
+                        </AppText>
+                        <AppText variant="small" color="textMuted">
+                            Both change how the clips melt, so the preview follows them.
+                        </AppText>
+                    </View>
+                    <FormatControls project={project} isRaised />
+                    <Button label="Done" onPress={closeSheet} style={tw`mt-2`} />
+                </View>
+            </Sheet>
+        </>
+    );
+}
