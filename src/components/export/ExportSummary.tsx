@@ -1,0 +1,68 @@
+import { estimateOutputBytes, FPS } from '@mosh-engine';
+import { difference } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Notice } from '@/components/ui/Notice';
+import { tw } from '@/constants/theme';
+import { findLimitingClip } from '@/domain/exportSettings';
+import { formatBytes, formatSize, formatTimecode } from '@/domain/format';
+import type { Clip, Project } from '@/domain/project';
+import type { Sequence } from '@/domain/sequence';
+
+export function ExportSummary({ sequence }: { sequence: Sequence }): ReactElement {
+    const estimatedBytes = estimateOutputBytes(sequence.bitrateBps, sequence.plan.frameCount);
+    const columns: Record<string, string>[] = [
+        { Resolution: formatSize(sequence.size), Format: 'H.264 MP4' },
+        { Duration: formatTimecode(sequence.durationMs), 'Frame rate': `${FPS} fps` },
+        { 'Estimated size': formatBytes(estimatedBytes), Sound: 'Silent' },
+    ];
+    return (
+        <View style={tw`flex-row flex-wrap justify-between gap-2 px-4 py-1.5`}>
+            {columns.map((column, columnIndex) => (
+                <View key={columnIndex} style={tw`gap-2.5`}>
+                    {Object.entries(column).map(([label, value]) => (
+                        <View key={label} accessible>
+                            <AppText variant="caption" color="textMuted">
+                                {label}
+                            </AppText>
+                            <AppText variant="monoSmall">{value}</AppText>
+                        </View>
+                    ))}
+                </View>
+            ))}
+        </View>
+    );
+}
+
+function describeMissingClips(clips: Clip[]): string {
+    const numbers = clips.map((clip) => clip.order + 1).join(', ');
+    return clips.length === 1
+        ? `Clip ${numbers} is left out: its source is missing.`
+        : `Clips ${numbers} are left out: their sources are missing.`;
+}
+
+/** Names the clips that are left out, and the clip that lowers the resolution. */
+export function ExportNotices({
+    project,
+    sequence,
+}: {
+    project: Project;
+    sequence: Sequence;
+}): ReactElement {
+    const missingClips = difference(project.clips, sequence.clips);
+    const limitingClip = findLimitingClip(sequence.clips);
+    return (
+        <>
+            {missingClips.length > 0 && (
+                <Notice isWarning text={describeMissingClips(missingClips)} />
+            )}
+            {limitingClip && (
+                <Notice
+                    text={`Clip ${limitingClip.order + 1} (${formatSize(limitingClip)}) lowers the resolution.`}
+                />
+            )}
+        </>
+    );
+}
