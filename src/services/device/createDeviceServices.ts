@@ -1,0 +1,31 @@
+import { createMoshEngine } from '@mosh-engine';
+import { nativeTranscoder } from '@mosh-engine/native';
+
+import type { Services } from '../types';
+import { createFileSystem } from './files';
+import { saveVideo } from './gallery';
+import { permissions } from './permissions';
+import { pickVideos } from './picker';
+import { createRecordStore } from './records';
+import { shareVideo } from './sharing';
+import { createThumbnailService } from './thumbnails';
+
+export function createDeviceServices(): Omit<Services, 'camera'> {
+    const files = createFileSystem();
+    return {
+        records: createRecordStore(),
+        files,
+        transcoder: nativeTranscoder,
+        engine: createMoshEngine({
+            files,
+            transcoder: nativeTranscoder,
+            cacheDirectory: `${files.cacheDirectory}/engine`,
+            exportDirectory: `${files.cacheDirectory}/exports`,
+        }),
+        picker: { pickVideos },
+        thumbnails: createThumbnailService(files),
+        permissions,
+        gallery: { saveVideo },
+        sharing: { shareVideo },
+    };
+}
