@@ -7,6 +7,7 @@ import { chromium } from '@playwright/test';
 import { getLaunchOptions } from '../chromium';
 import { generateDemoClips } from './demoClips';
 import { generateIcons } from './icons';
+import { generateIntroClip } from './introClip';
 
 /** Regenerates the videos and images in assets/. Paths are relative to the repository root. */
 async function generateAssets(): Promise<void> {
@@ -16,6 +17,7 @@ async function generateAssets(): Promise<void> {
         const page = await browser.newPage();
         await generateIcons(page);
         await generateDemoClips(page, temporaryDirectory);
+        generateIntroClip(temporaryDirectory);
     } finally {
         await browser.close();
         rmSync(temporaryDirectory, { recursive: true });
