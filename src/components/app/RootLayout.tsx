@@ -76,7 +76,13 @@ export function RootLayout(): ReactElement | null {
                             name="project/[projectId]/export"
                             options={FULL_SCREEN_TASK}
                         />
+                        <Stack.Screen name="settings/index" />
+                        <Stack.Screen name="settings/licences" />
                     </Stack.Protected>
+                    <Stack.Screen
+                        name="intro"
+                        options={{ animation: 'fade', gestureEnabled: false }}
+                    />
                 </Stack>
             </ThemeProvider>
             <ToastHost />

@@ -1,24 +1,18 @@
 import { FPS, toMilliseconds } from '@mosh-engine';
 import { useEventListener } from 'expo';
-import { useVideoPlayer, type VideoPlayer, VideoView } from 'expo-video';
+import { useVideoPlayer, type VideoPlayer } from 'expo-video';
 import { type ReactElement, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { tw } from '@/constants/theme';
 import type { TimeRange } from '@/domain/trim';
 import type { VideoSource } from '@/hooks/usePreview';
 import type { PlaybackStore } from '@/stores/playbackStore';
 
+import { configureSilentPlayer, FillingVideoView } from './FillingVideoView';
+
 /** Players round times down, which at an exact frame time would show the previous frame. */
 const SEEK_MARGIN_MS = 2;
 const FRAME_DURATION_MS = toMilliseconds(1);
-
-function configurePlayer(player: VideoPlayer): void {
-    player.muted = true;
-    // Any other mode stops the user's music.
-    player.audioMixingMode = 'mixWithOthers';
-    player.keepScreenOnWhilePlaying = false;
-}
 
 function seekPlayer(player: VideoPlayer, fileTimeMs: number, isScrubbing: boolean): void {
     player.scrubbingModeOptions = { scrubbingModeEnabled: isScrubbing };
@@ -55,7 +49,7 @@ export function VideoLayer({
     onFirstFrame,
     onError,
 }: VideoLayerProps): ReactElement {
-    const player = useVideoPlayer(source.uri, configurePlayer);
+    const player = useVideoPlayer(source.uri, configureSilentPlayer);
     const [hasFirstFrame, setHasFirstFrame] = useState(false);
     const seekCount = useStore(playback, (state) => state.seekCount);
     const shouldPlay = useStore(playback, (state) => state.isPlaying && !state.isScrubbing);
@@ -109,17 +103,5 @@ export function VideoLayer({
         onFirstFrame();
     }
 
-    return (
-        <VideoView
-            player={player}
-            nativeControls={false}
-            contentFit="cover"
-            playsInline
-            allowsVideoFrameAnalysis={false}
-            // A SurfaceView ignores rounded corners and the order of overlapping layers.
-            surfaceType="textureView"
-            onFirstFrameRender={handleFirstFrame}
-            style={tw`absolute size-full`}
-        />
-    );
+    return <FillingVideoView player={player} onFirstFrame={handleFirstFrame} />;
 }
