@@ -1,0 +1,37 @@
+import { updateTransition } from '@/domain/edits';
+import { loadProjects } from '@/storage/projectRepository';
+import { createStores } from '@/stores/createStores';
+
+import { writeCachedVideo } from './testServices';
+
+/**
+ * Stores a project as an earlier run of the app would have. `videos` are partial VideoInfo objects,
+ * transitions[i] leads into videos[i + 1], and any other field overrides the project's.
+ */
+export async function storeProject(services, { videos = [], transitions = [], ...fields } = {}) {
+    const { projects, imports } = createStores(services);
+    const { id } = projects.createProject();
+    await imports.importVideos(
+        id,
+        videos.map((video) => writeCachedVideo(services.files, video)),
+    );
+    for (const [index, transition] of transitions.entries()) {
+        projects.updateProject(id, (project) =>
+            updateTransition(project, project.clips[index + 1].id, transition),
+        );
+    }
+    projects.updateProject(id, (project) => ({ ...project, ...fields }));
+    return projects.getProject(id);
+}
+
+export function listStoredProjects(services) {
+    return Object.values(loadProjects(services.records).projectsById);
+}
+
+export function getStoredProject(services, projectId) {
+    return loadProjects(services.records).projectsById[projectId];
+}
+
+export function deleteSource({ files }, clip) {
+    files.deleteFile(`${files.documentDirectory}/${clip.sourcePath}`);
+}
