@@ -1,0 +1,82 @@
+import { execFileSync } from 'node:child_process';
+import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { basename, join } from 'node:path';
+import { promisify } from 'node:util';
+
+import { isEqual, sortBy, uniq, uniqWith } from 'es-toolkit';
+import { init as scanPackages, type ModuleInfo } from 'license-checker-rseidelsohn';
+import { z } from 'zod';
+
+import { dependencies } from '../package.json';
+
+const OUTPUT_PATH = 'assets/licences.json';
+const EXPORT_ARGS = ['-p', 'ios', '-p', 'android', '--source-maps', '--no-bytecode', '--no-minify'];
+/** Matches from the first "node_modules" to the name of the innermost package. */
+const PACKAGE_DIRECTORY_PATTERN = /node_modules\/(.*\/node_modules\/)?(@[^/]+\/)?[^/]+/;
+
+const sourceMapSchema = z.object({ sources: z.array(z.string()) });
+const manifestSchema = z.object({ name: z.string(), version: z.string() });
+
+function readJson(path: string): unknown {
+    return JSON.parse(readFileSync(path, 'utf8'));
+}
+
+/** Lists the modules of the release bundles. The dependency tree also holds Expo's build tools. */
+function listBundledSources(): string[] {
+    const outputDirectory = mkdtempSync(join(tmpdir(), 'meltframe-licences-'));
+    try {
+        execFileSync(
+            process.execPath,
+            [
+                require.resolve('expo/bin/cli'),
+                'export',
+                ...EXPORT_ARGS,
+                '--output-dir',
+                outputDirectory,
+            ],
+            {
+                stdio: 'inherit',
+                env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+            },
+        );
+        return readdirSync(outputDirectory, { recursive: true, encoding: 'utf8' })
+            .filter((path) => path.endsWith('.map'))
+            .flatMap(
+                (path) => sourceMapSchema.parse(readJson(join(outputDirectory, path))).sources,
+            );
+    } finally {
+        rmSync(outputDirectory, { recursive: true, force: true });
+    }
+}
+
+/** Adds the direct dependencies, some of which ship only native code. */
+function listShippedDirectories(): string[] {
+    return uniq([
+        ...listBundledSources().flatMap((path) => PACKAGE_DIRECTORY_PATTERN.exec(path)?.[0] ?? []),
+        ...Object.keys(dependencies).map((name) => `node_modules/${name}`),
+    ]);
+}
+
+function readLicenceText({ licenseFile, licenses, repository }: ModuleInfo): string {
+    // licenseFile is the README if the package has no licence file.
+    if (!licenseFile || /^readme/i.test(basename(licenseFile))) {
+        return `Published under the ${String(licenses)} licence at ${repository}`;
+    }
+    return readFileSync(licenseFile, 'utf8').replaceAll('\r\n', '\n').trim();
+}
+
+async function generateLicences(): Promise<void> {
+    const installedPackages = await promisify(scanPackages)({ start: process.cwd() });
+    const manifests = listShippedDirectories().map((directory) =>
+        manifestSchema.parse(readJson(join(directory, 'package.json'))),
+    );
+    const licences = uniqWith(manifests, isEqual).map(({ name, version }) => {
+        const info = installedPackages[`${name}@${version}`];
+        if (!info) throw new Error(`no licence information for ${name}@${version}`);
+        return { name, version, licence: String(info.licenses), text: readLicenceText(info) };
+    });
+    writeFileSync(OUTPUT_PATH, `${JSON.stringify(sortBy(licences, ['name']), null, 4)}\n`);
+}
+
+void generateLicences();
