@@ -2,6 +2,7 @@ import { createMoshEngine } from '@mosh-engine';
 import { nativeTranscoder } from '@mosh-engine/native';
 
 import type { Services } from '../types';
+import { Viewfinder } from './camera';
 import { createFileSystem } from './files';
 import { saveVideo } from './gallery';
 import { permissions } from './permissions';
@@ -10,7 +11,7 @@ import { createRecordStore } from './records';
 import { shareVideo } from './sharing';
 import { createThumbnailService } from './thumbnails';
 
-export function createDeviceServices(): Omit<Services, 'camera'> {
+export function createDeviceServices(): Services {
     const files = createFileSystem();
     return {
         records: createRecordStore(),
@@ -24,6 +25,7 @@ export function createDeviceServices(): Omit<Services, 'camera'> {
         }),
         picker: { pickVideos },
         thumbnails: createThumbnailService(files),
+        camera: { Viewfinder },
         permissions,
         gallery: { saveVideo },
         sharing: { shareVideo },
