@@ -10,11 +10,8 @@ const BT709: VideoColorSpaceInit = {
     fullRange: false,
 };
 
-export function createCanvasContext(
-    width: number,
-    height: number,
-): OffscreenCanvasRenderingContext2D {
-    const canvas = new OffscreenCanvas(width, height);
+export function createCanvasContext(width: number, height: number): CanvasRenderingContext2D {
+    const canvas = Object.assign(document.createElement('canvas'), { width, height });
     const context = canvas.getContext('2d', { alpha: false, willReadFrequently: true });
     if (!context) throw new Error(`no 2D context for a ${width}x${height} canvas`);
     return context;
@@ -26,7 +23,7 @@ export function createCanvasContext(
  */
 export function convertFrame(
     frame: VideoSample,
-    context: OffscreenCanvasRenderingContext2D,
+    context: CanvasRenderingContext2D,
     isRotated: boolean,
 ): VideoSample {
     const { width, height } = context.canvas;

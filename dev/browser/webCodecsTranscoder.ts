@@ -36,7 +36,8 @@ async function encodeJpeg(track: InputVideoTrack, request: FrameRequest): Promis
     for await (const frame of decodeFrames(track, [request.timeMs])) {
         frame.drawWithFit(context, { fit: 'fill' });
     }
-    const jpeg = await context.canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY });
+    // toBlob encodes only while the main thread is idle, which takes seconds during an animation.
+    const jpeg = await fetch(context.canvas.toDataURL('image/jpeg', JPEG_QUALITY));
     return new Uint8Array(await jpeg.arrayBuffer());
 }
 
