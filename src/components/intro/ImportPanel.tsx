@@ -2,83 +2,88 @@ import dahliaImage from '@assets/images/dahlia.jpg';
 import marbleImage from '@assets/images/marble.jpg';
 import ridgesImage from '@assets/images/ridges.jpg';
 import sunsetImage from '@assets/images/sunset.jpg';
-import {
-    Canvas,
-    Group,
-    ImageShader,
-    RoundedRect,
-    type SkImage,
-    useImage,
-} from '@shopify/react-native-skia';
-import { compact, range } from 'es-toolkit';
-import type { ReactElement } from 'react';
-import { type SharedValue, useDerivedValue } from 'react-native-reanimated';
+import { Image } from 'expo-image';
+import { type ReactElement, useEffect } from 'react';
+import { View } from 'react-native';
+import Animated, {
+    Easing,
+    useAnimatedStyle,
+    useSharedValue,
+    withTiming,
+} from 'react-native-reanimated';
 
-import { useLoopProgress } from '@/hooks/useLoopProgress';
+import { tw } from '@/constants/theme';
 
 import { IntroPanel, type PanelProps } from './IntroPanel';
 
-const COLUMN_COUNT = 4;
-const IMAGE_COUNT = 4;
-/** Enough cards to cover the panel while a column travels by IMAGE_COUNT cards. */
-const ROW_INDICES = range(-1, IMAGE_COUNT + 4);
-const CARD_GAP = 10;
-const TILT_RADIANS = 0.17;
-const LOOP_DURATION_MS = 36_000;
+const SLIDE_TIMING = { duration: 2400, easing: Easing.out(Easing.cubic) };
 
-interface CardColumnProps {
-    images: SkImage[];
-    columnIndex: number;
-    cardWidth: number;
-    progress: SharedValue<number>;
-}
+/** Offsets are in card widths. */
+const COLUMNS = [
+    {
+        images: [dahliaImage, marbleImage, ridgesImage, dahliaImage],
+        startOffset: -1.3,
+        endOffset: -0.6,
+    },
+    {
+        images: [ridgesImage, sunsetImage, marbleImage, sunsetImage],
+        startOffset: 0.1,
+        endOffset: -0.5,
+    },
+    {
+        images: [marbleImage, dahliaImage, ridgesImage, marbleImage],
+        startOffset: -1.9,
+        endOffset: -1.1,
+    },
+];
 
-function CardColumn({ images, columnIndex, cardWidth, progress }: CardColumnProps): ReactElement {
-    const cardHeight = cardWidth * 1.5;
-    const rowHeight = cardHeight + CARD_GAP;
-    const x = (columnIndex - 0.3) * (cardWidth + CARD_GAP);
-    const transform = useDerivedValue(() => {
-        const fraction = columnIndex % 2 === 0 ? progress.get() : 1 - progress.get();
-        return [{ translateY: -(fraction * IMAGE_COUNT + (columnIndex % 2) / 2) * rowHeight }];
-    });
+type CardColumnProps = (typeof COLUMNS)[number] & { cardWidth: number; isAnimated: boolean };
+
+function CardColumn({
+    images,
+    startOffset,
+    endOffset,
+    cardWidth,
+    isAnimated,
+}: CardColumnProps): ReactElement {
+    const offset = useSharedValue(startOffset);
+    const slideStyle = useAnimatedStyle(() => ({
+        transform: [{ translateY: offset.get() * cardWidth }],
+    }));
+
+    useEffect(() => {
+        offset.set(withTiming(isAnimated ? endOffset : startOffset, SLIDE_TIMING));
+    }, [endOffset, isAnimated, offset, startOffset]);
+
     return (
-        <Group transform={transform}>
-            {ROW_INDICES.map((rowIndex) => {
-                const rect = { x, y: rowIndex * rowHeight, width: cardWidth, height: cardHeight };
-                const image = images.at((rowIndex + 2 * columnIndex) % IMAGE_COUNT) ?? null;
-                return (
-                    <RoundedRect key={rowIndex} {...rect} r={16}>
-                        <ImageShader image={image} rect={rect} fit="cover" />
-                    </RoundedRect>
-                );
-            })}
-        </Group>
+        <Animated.View style={[tw`gap-2.5`, slideStyle]}>
+            {images.map((image, index) => (
+                <Image
+                    key={index}
+                    source={image}
+                    style={[tw`rounded-panel`, { width: cardWidth, height: cardWidth * 1.5 }]}
+                />
+            ))}
+        </Animated.View>
     );
 }
 
 export function ImportPanel({ size, isAnimated }: PanelProps): ReactElement {
-    const progress = useLoopProgress(LOOP_DURATION_MS, isAnimated);
-    const images = compact([
-        useImage(sunsetImage),
-        useImage(marbleImage),
-        useImage(dahliaImage),
-        useImage(ridgesImage),
-    ]);
     const artwork = (
-        <Canvas style={size}>
-            <Group transform={[{ rotate: TILT_RADIANS }]}>
-                {images.length === IMAGE_COUNT &&
-                    range(COLUMN_COUNT).map((columnIndex) => (
-                        <CardColumn
-                            key={columnIndex}
-                            images={images}
-                            columnIndex={columnIndex}
-                            cardWidth={size.width * 0.38}
-                            progress={progress}
-                        />
-                    ))}
-            </Group>
-        </Canvas>
+        <View
+            style={[
+                tw`flex-1 flex-row items-start justify-center gap-2.5`,
+                { transform: [{ rotate: '9deg' }] },
+            ]}>
+            {COLUMNS.map((column, index) => (
+                <CardColumn
+                    key={index}
+                    {...column}
+                    cardWidth={size.width * 0.42}
+                    isAnimated={isAnimated}
+                />
+            ))}
+        </View>
     );
     return (
         <IntroPanel

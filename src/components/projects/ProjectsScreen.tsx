@@ -89,7 +89,8 @@ export function ProjectsScreen(): ReactElement {
             )}
             {selectedProject && (
                 <ProjectActions
-                    project={selectedProject}
+                    // A deleted project stays in its dialog until the dialog has closed.
+                    project={projectsById[selectedProject.id] ?? selectedProject}
                     onDuplicate={duplication.run}
                     onFinished={() => setSelectedProject(null)}
                 />
