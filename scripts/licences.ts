@@ -1,11 +1,11 @@
 import { execFileSync } from 'node:child_process';
 import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { basename, join } from 'node:path';
+import { join } from 'node:path';
 import { promisify } from 'node:util';
 
 import { isEqual, sortBy, uniq, uniqWith } from 'es-toolkit';
-import { init as scanPackages, type ModuleInfo } from 'license-checker-rseidelsohn';
+import { init as scanPackages } from 'license-checker-rseidelsohn';
 import { z } from 'zod';
 
 import { dependencies } from '../package.json';
@@ -14,6 +14,7 @@ const OUTPUT_PATH = 'assets/licences.json';
 const EXPORT_ARGS = ['-p', 'ios', '-p', 'android', '--source-maps', '--no-bytecode', '--no-minify'];
 /** Matches from the first "node_modules" to the name of the innermost package. */
 const PACKAGE_DIRECTORY_PATTERN = /node_modules\/(.*\/node_modules\/)?(@[^/]+\/)?[^/]+/;
+const LICENCE_FILE_PATTERN = /^(licen[cs]e|copying|notice)/i;
 
 const sourceMapSchema = z.object({ sources: z.array(z.string()) });
 const manifestSchema = z.object({ name: z.string(), version: z.string() });
@@ -58,12 +59,13 @@ function listShippedDirectories(): string[] {
     ]);
 }
 
-function readLicenceText({ licenseFile, licenses, repository }: ModuleInfo): string {
-    // licenseFile is the README if the package has no licence file.
-    if (!licenseFile || /^readme/i.test(basename(licenseFile))) {
-        return `Published under the ${String(licenses)} licence at ${repository}`;
-    }
-    return readFileSync(licenseFile, 'utf8').replaceAll('\r\n', '\n').trim();
+/** Joins every licence file: a font package has one for its code and one for the font. */
+function readLicenceText(directory: string): string {
+    return readdirSync(directory)
+        .filter((fileName) => LICENCE_FILE_PATTERN.test(fileName))
+        .map((fileName) => readFileSync(join(directory, fileName), 'utf8').trim())
+        .join('\n\n')
+        .replaceAll('\r\n', '\n');
 }
 
 async function generateLicences(): Promise<void> {
@@ -73,8 +75,10 @@ async function generateLicences(): Promise<void> {
     );
     const licences = uniqWith(manifests, isEqual).map(({ name, version }) => {
         const info = installedPackages[`${name}@${version}`];
-        if (!info) throw new Error(`no licence information for ${name}@${version}`);
-        return { name, version, licence: String(info.licenses), text: readLicenceText(info) };
+        if (!info?.path) throw new Error(`no licence information for ${name}@${version}`);
+        const licence = String(info.licenses);
+        const reference = `Published under the ${licence} licence at ${info.repository}`;
+        return { name, version, licence, text: readLicenceText(info.path) || reference };
     });
     writeFileSync(OUTPUT_PATH, `${JSON.stringify(sortBy(licences, ['name']), null, 4)}\n`);
 }
