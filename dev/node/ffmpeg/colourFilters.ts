@@ -21,8 +21,8 @@ const HDR_TRANSFER_FUNCTIONS: Record<string, string> = {
         '(18.8515625-18.6875*pow(ld(0),1/78.84375)),1/0.1593017578125)',
 };
 
-/** Keeps the light in register 1 linear up to half of reference white, then approaches 1. */
-const TONE_CURVE = 'if(lte(ld(1),0.5),ld(1),1-0.25/ld(1))';
+/** Reinhard's extended curve on the light in register 1. It reaches 1 at 5 x reference white. */
+const TONE_CURVE = 'min(1,ld(1)*(1+ld(1)/25)/(1+ld(1)))';
 
 /** For linear light (ITU-R BT.2407). */
 const BT2020_TO_BT709 =
@@ -30,7 +30,15 @@ const BT2020_TO_BT709 =
     'gr=-0.1246:gg=1.1329:gb=-0.0083:' +
     'br=-0.0182:bg=-0.1006:bb=1.1187';
 
+/** With the default flags, each change of matrix darkens the picture by about 2 levels. */
+const SCALE_FLAGS = 'flags=bicubic+accurate_rnd+full_chroma_int';
 const BT709_OUTPUT = 'out_color_matrix=bt709:out_range=tv';
+
+/** JPEG is full-range BT.601. */
+export const BT709_TO_JPEG_FILTERS = [
+    `scale=${SCALE_FLAGS}:in_color_matrix=bt709:out_color_matrix=bt601:out_range=pc`,
+    'format=yuvj420p',
+];
 
 export function isHdrTransfer(transfer: string): boolean {
     return transfer in HDR_TRANSFER_FUNCTIONS;
@@ -49,13 +57,13 @@ function listToneMappingFilters(transferFunction: string): string[] {
         createLookupFilter(`st(1,${transferFunction}/${REFERENCE_WHITE_NITS});${TONE_CURVE}`),
         `colorchannelmixer=${BT2020_TO_BT709}`,
         createLookupFilter('pow(ld(0),1/2.4)'),
-        `scale=${BT709_OUTPUT}`,
+        `scale=${SCALE_FLAGS}:${BT709_OUTPUT}`,
     ];
 }
 
 /** Returns the filters that scale to `width` x `height` in 8-bit, limited-range SDR BT.709. */
 export function listConversionFilters(tags: ColourTags, width: number, height: number): string[] {
-    const scaleFilter = `scale=${width}:${height}:in_color_matrix=${tags.matrix}`;
+    const scaleFilter = `scale=${width}:${height}:${SCALE_FLAGS}:in_color_matrix=${tags.matrix}`;
     const transferFunction = HDR_TRANSFER_FUNCTIONS[tags.transfer];
     const gamutFilters = WIDE_GAMUT_PRIMARIES.includes(tags.primaries)
         ? [`colorspace=all=bt709:iall=bt709:iprimaries=${tags.primaries}`]

@@ -1,6 +1,6 @@
 import { FPS, type FrameRequest, type SegmentRequest } from '@mosh-engine';
 
-import { listConversionFilters } from './colourFilters';
+import { BT709_TO_JPEG_FILTERS, listConversionFilters } from './colourFilters';
 import type { Source } from './probeSource';
 import { getInputArguments, toArguments } from './runTool';
 
@@ -70,6 +70,7 @@ export function getSegmentArguments(source: Source, request: SegmentRequest): st
             'x264-params': [`keyint=${keyframeInterval}`, ...X264_PARAMETERS].join(':'),
             progress: 'pipe:1',
             stats_period: 0.1,
+            movflags: 'faststart',
             f: 'mp4',
         }),
     ];
@@ -81,9 +82,7 @@ export function getFrameArguments(source: Source, { timeMs, maxSize }: FrameRequ
     const scaleEdge = (edge: number): number => Math.max(1, Math.round(edge * scale));
     const filters = [
         ...listConversionFilters(source, scaleEdge(width), scaleEdge(height)),
-        // JPEG is full-range BT.601.
-        'scale=in_color_matrix=bt709:out_color_matrix=bt601:out_range=pc',
-        'format=yuvj420p',
+        ...BT709_TO_JPEG_FILTERS,
     ];
     return [
         ...getDecodeArguments(source, timeMs, filters),

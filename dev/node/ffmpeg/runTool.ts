@@ -33,6 +33,15 @@ export function toArguments(options: Record<string, string | number>): string[] 
     return Object.entries(options).flatMap(([name, value]) => [`-${name}`, String(value)]);
 }
 
+/** Returns the last lines without their `[component @ address]` prefixes. */
+function summarizeLog(log: string): string {
+    const lines = log
+        .replaceAll(/\[[^\]]+ @ \w+\] /g, '')
+        .trim()
+        .split('\n');
+    return lines.slice(-MESSAGE_LINE_COUNT).join('; ');
+}
+
 /** Runs a tool from PATH. Settles only after the process has ended, so that it writes no more. */
 export function runTool(
     tool: 'ffmpeg' | 'ffprobe',
@@ -66,7 +75,7 @@ export function runTool(
                 resolve({ output, log });
             } else {
                 const code = log.includes('No space left on device') ? 'NO_SPACE' : failureCode;
-                const reason = log.trim().split('\n').slice(-MESSAGE_LINE_COUNT).join('; ');
+                const reason = summarizeLog(log);
                 reject(
                     new MoshError(code, `${tool} ended with ${status ?? signalName}: ${reason}`),
                 );
