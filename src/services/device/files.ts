@@ -5,26 +5,28 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import type { AppFileSystem } from '../types';
 import { toFilePath, toFileUri } from './fileUri';
 
-/** expo-file-system has no code for a full disk. These are POSIX's and Foundation's messages. */
-const NO_SPACE_MESSAGE = /No space left on device|out of space|enough space/;
+/** Android counts the blocks that are reserved for the system as free. */
+const RESERVED_BYTES = 256 * 1024 ** 2;
 
-function convertWriteError(error: unknown): unknown {
-    return NO_SPACE_MESSAGE.test(String(error)) ? toMoshError(error, 'NO_SPACE') : error;
+/** expo-file-system has no error code for a full disk, so the free space identifies one. */
+function convertWriteError(error: unknown, requiredBytes = 0): unknown {
+    const isDiskFull = Paths.availableDiskSpace < RESERVED_BYTES + requiredBytes;
+    return isDiskFull ? toMoshError(error, 'NO_SPACE') : error;
 }
 
-function runWrite(write: () => void): void {
+function runWrite<T>(write: () => T): T {
     try {
-        write();
+        return write();
     } catch (error) {
         throw convertWriteError(error);
     }
 }
 
-async function awaitWrite(write: Promise<unknown>): Promise<void> {
+async function awaitWrite(write: Promise<unknown>, requiredBytes?: number): Promise<void> {
     try {
         await write;
     } catch (error) {
-        throw convertWriteError(error);
+        throw convertWriteError(error, requiredBytes);
     }
 }
 
@@ -65,7 +67,9 @@ async function moveFile(sourcePath: string, destinationPath: string): Promise<vo
 }
 
 async function copyFile(sourcePath: string, destinationPath: string): Promise<void> {
-    await awaitWrite(getFile(sourcePath).copy(getFile(destinationPath), { overwrite: true }));
+    const copy = getFile(sourcePath).copy(getFile(destinationPath), { overwrite: true });
+    // A failed copy can free the space that it had filled.
+    await awaitWrite(copy, getFileInfo(sourcePath)?.sizeBytes);
 }
 
 async function copyAsset(assetModule: number, destinationPath: string): Promise<void> {
@@ -94,7 +98,8 @@ function openForReading(path: string): ReadableFile {
 function openForWriting(path: string): WritableFile {
     const file = getFile(path);
     runWrite(() => file.create({ overwrite: true }));
-    const handle = file.open(FileMode.WriteOnly);
+    // On iOS, create ignores a failure, which open then reports as a missing file.
+    const handle = runWrite(() => file.open(FileMode.WriteOnly));
     return {
         write(bytes, position) {
             handle.offset = position;
