@@ -1,6 +1,6 @@
 import { noop } from 'es-toolkit';
 import { Asset } from 'expo-asset';
-import { type CSSProperties, type ReactElement, useImperativeHandle, useRef } from 'react';
+import { type CSSProperties, type ReactElement, useEffect, useImperativeHandle, useRef } from 'react';
 
 import type { CameraService, ViewfinderProps } from '@/services/cameraTypes';
 
@@ -19,10 +19,13 @@ const VIDEO_STYLE: CSSProperties = {
 /** A camera that needs no webcam: each lens shows a demo clip in a loop. */
 export function createDemoCamera(files: MemoryFileSystem, scenarios: Scenarios): CameraService {
     const isAvailable = !scenarios.has('camera-unavailable');
+    const rotationDeg = scenarios.has('sideways') ? 90 : 0;
 
-    function Viewfinder({ ref, lens, onReady, onError }: ViewfinderProps): ReactElement {
+    function Viewfinder({ ref, lens, onReady, onError, onRotationChange }: ViewfinderProps): ReactElement {
         const videoRef = useRef<HTMLVideoElement>(null);
         const stopRef = useRef<() => void>(noop);
+
+        useEffect(() => onRotationChange(rotationDeg), [onRotationChange]);
 
         useImperativeHandle(ref, () => ({
             async recordVideo({ maxDurationMs, maxBytes }): Promise<string> {
@@ -37,7 +40,7 @@ export function createDemoCamera(files: MemoryFileSystem, scenarios: Scenarios):
                 if (scenarios.has('recording-fails'))
                     throw new Error('scenario is recording-fails');
                 const durationMs = Math.min(limitMs, performance.now() - startedAtMs);
-                return writeRecording(files, { lens, startMs, durationMs });
+                return writeRecording(files, { lens, startMs, durationMs, rotationDeg });
             },
             stopRecording: (): void => stopRef.current(),
         }));

@@ -5,6 +5,7 @@ const scenarioSchema = z.enum([
     'camera-asking',
     'camera-unavailable',
     'recording-fails',
+    'sideways',
     'photos-denied',
     'save-denied',
     'low-storage',

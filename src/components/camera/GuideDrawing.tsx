@@ -1,0 +1,49 @@
+import { FilterMode, Image, type SkImage } from '@shopify/react-native-skia';
+import { type ReactElement, useMemo } from 'react';
+
+import { type DeviceRotationDeg, getGuideSize } from '@/domain/cameraGeometry';
+import type { Size } from '@/domain/geometry';
+
+import { createEdgeMap } from './edgeMap';
+
+export interface GuideOptions {
+    mode: 'outline' | 'ghost';
+    ghostOpacity: number;
+    exportRatio: number;
+    rotationDeg: DeviceRotationDeg;
+}
+
+interface GuideDrawingProps extends GuideOptions {
+    frame: SkImage;
+    viewfinderSize: Size;
+}
+
+/** The content of the guide's Skia canvas. */
+export function GuideDrawing({
+    frame,
+    viewfinderSize,
+    mode,
+    ghostOpacity,
+    exportRatio,
+    rotationDeg,
+}: GuideDrawingProps): ReactElement {
+    const image = useMemo(
+        () => (mode === 'outline' ? createEdgeMap(frame, exportRatio) : frame),
+        [exportRatio, frame, mode],
+    );
+    const { width, height } = getGuideSize(viewfinderSize, exportRatio, rotationDeg);
+    return (
+        <Image
+            image={image}
+            fit="cover"
+            rect={{ x: -width / 2, y: -height / 2, width, height }}
+            transform={[
+                { translateX: viewfinderSize.width / 2 },
+                { translateY: viewfinderSize.height / 2 },
+                { rotate: (rotationDeg * Math.PI) / 180 },
+            ]}
+            opacity={mode === 'ghost' ? ghostOpacity : 1}
+            sampling={{ filter: FilterMode.Linear }}
+        />
+    );
+}

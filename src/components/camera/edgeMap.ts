@@ -1,0 +1,100 @@
+import {
+    BlendMode,
+    FilterMode,
+    MipmapMode,
+    type SkCanvas,
+    Skia,
+    type SkImage,
+    TileMode,
+} from '@shopify/react-native-skia';
+import { memoize, once } from 'es-toolkit';
+
+import { COLORS } from '@/constants/theme';
+import { getCenterCrop, type Rect, type Size } from '@/domain/geometry';
+
+import { CONTOUR_MASK_SHADER, GRADIENT_SHADER, LINE_SHADER } from './edgeShaders';
+
+// A fixed size gives the same detail and line width whatever the frame's resolution.
+const ANALYSIS_SHORT_EDGE = 360;
+const OUTPUT_SCALE = 2;
+const SURFACE_EDGE = (OUTPUT_SCALE * ANALYSIS_SHORT_EDGE * 16) / 9;
+const FINE_BLUR_SIGMA = 1.4;
+const COARSE_BLUR_SIGMA = 3.5;
+const SHADOW_SIGMA = 1.5;
+
+/** One GPU surface serves every pass of every edge map. */
+const getSurface = once(() => {
+    const surface = Skia.Surface.MakeOffscreen(SURFACE_EDGE, SURFACE_EDGE);
+    if (!surface) throw new Error(`MakeOffscreen failed at ${SURFACE_EDGE}x${SURFACE_EDGE}`);
+    return surface;
+});
+
+const compileShader = memoize((source: string) => {
+    const effect = Skia.RuntimeEffect.Make(source);
+    if (!effect) throw new Error('RuntimeEffect.Make failed to compile an edge shader');
+    return effect;
+});
+
+function renderPass({ width, height }: Size, drawPass: (canvas: SkCanvas, bounds: Rect) => void): SkImage {
+    const surface = getSurface();
+    const canvas = surface.getCanvas();
+    const bounds = { x: 0, y: 0, width, height };
+    canvas.save();
+    canvas.clear(Skia.Color('transparent'));
+    drawPass(canvas, bounds);
+    canvas.restore();
+    surface.flush();
+    return surface.makeImageSnapshot(bounds);
+}
+
+function cropAndBlur(frame: SkImage, size: Size, sigma: number): SkImage {
+    const crop = getCenterCrop(frame.getImageInfo(), size.width / size.height);
+    return renderPass(size, (canvas, bounds) => {
+        const paint = Skia.Paint();
+        paint.setImageFilter(Skia.ImageFilter.MakeBlur(sigma, sigma, TileMode.Clamp));
+        canvas.drawImageRectOptions(frame, crop, bounds, FilterMode.Linear, MipmapMode.None, paint);
+    });
+}
+
+function applyShader(source: string, inputs: SkImage[], size: Size, scale = 1): SkImage {
+    const children = inputs.map((input) =>
+        input.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, FilterMode.Linear, MipmapMode.None),
+    );
+    const shader = compileShader(source).makeShaderWithChildren([], children);
+    const paint = Skia.Paint();
+    paint.setShader(shader);
+    const output = renderPass({ width: size.width * scale, height: size.height * scale }, (canvas) => {
+        canvas.scale(scale, scale);
+        canvas.drawRect({ x: 0, y: 0, ...size }, paint);
+    });
+    for (const resource of [paint, shader, ...children]) resource.dispose();
+    return output;
+}
+
+/** Colours `lines` with the accent, over a dark shadow that keeps them legible on a bright scene. */
+function styleLines(lines: SkImage): SkImage {
+    const tint = Skia.ColorFilter.MakeBlend(Skia.Color(COLORS.accent), BlendMode.SrcIn);
+    const shadowColor = Skia.Color(COLORS.background);
+    const paint = Skia.Paint();
+    paint.setColorFilter(tint);
+    paint.setImageFilter(Skia.ImageFilter.MakeDropShadow(0, 0, SHADOW_SIGMA, SHADOW_SIGMA, shadowColor));
+    return renderPass(lines.getImageInfo(), (canvas) => canvas.drawImage(lines, 0, 0, paint));
+}
+
+/** Returns the contours of `frame`, centre-cropped to `aspectRatio`, on a transparent background. */
+export function createEdgeMap(frame: SkImage, aspectRatio: number): SkImage | null {
+    const size = {
+        width: Math.round(ANALYSIS_SHORT_EDGE * Math.max(1, aspectRatio)),
+        height: Math.round(ANALYSIS_SHORT_EDGE / Math.min(1, aspectRatio)),
+    };
+    const fine = cropAndBlur(frame, size, FINE_BLUR_SIGMA);
+    const coarse = cropAndBlur(frame, size, COARSE_BLUR_SIGMA);
+    const gradient = applyShader(GRADIENT_SHADER, [fine, coarse], size);
+    const mask = applyShader(CONTOUR_MASK_SHADER, [gradient], size);
+    const lines = applyShader(LINE_SHADER, [gradient, mask], size, OUTPUT_SCALE);
+    const styledLines = styleLines(lines);
+    // A texture belongs to this thread's GPU context, and the canvas draws on the UI thread.
+    const edgeMap = styledLines.makeNonTextureImage();
+    for (const image of [fine, coarse, gradient, mask, lines, styledLines]) image.dispose();
+    return edgeMap;
+}
