@@ -19,13 +19,13 @@ const VIDEO_STYLE: CSSProperties = {
 /** A camera that needs no webcam: each lens shows a demo clip in a loop. */
 export function createDemoCamera(files: MemoryFileSystem, scenarios: Scenarios): CameraService {
     const isAvailable = !scenarios.has('camera-unavailable');
-    const rotationDeg = scenarios.has('sideways') ? 90 : 0;
+    const isSideways = scenarios.has('sideways');
 
     function Viewfinder({ ref, lens, onReady, onError, onRotationChange }: ViewfinderProps): ReactElement {
         const videoRef = useRef<HTMLVideoElement>(null);
         const stopRef = useRef<() => void>(noop);
 
-        useEffect(() => onRotationChange(rotationDeg), [onRotationChange]);
+        useEffect(() => onRotationChange(isSideways ? 90 : 0), [onRotationChange]);
 
         useImperativeHandle(ref, () => ({
             async recordVideo({ maxDurationMs, maxBytes }): Promise<string> {
@@ -40,7 +40,7 @@ export function createDemoCamera(files: MemoryFileSystem, scenarios: Scenarios):
                 if (scenarios.has('recording-fails'))
                     throw new Error('scenario is recording-fails');
                 const durationMs = Math.min(limitMs, performance.now() - startedAtMs);
-                return writeRecording(files, { lens, startMs, durationMs, rotationDeg });
+                return writeRecording(files, { lens, startMs, durationMs, isSideways });
             },
             stopRecording: (): void => stopRef.current(),
         }));

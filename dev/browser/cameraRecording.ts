@@ -17,7 +17,6 @@ export const RECORDING_SETTINGS = {
     height: 1280,
     bitrateBps: 6e6,
     keyframeInterval: FPS,
-    isRotated: false,
 };
 
 interface Recording {
@@ -25,6 +24,7 @@ interface Recording {
     /** Position in the lens's clip, which loops. */
     startMs: number;
     durationMs: number;
+    isSideways: boolean;
 }
 
 async function* mirrorFrames(frames: AsyncIterable<VideoSample>): AsyncGenerator<VideoSample> {
@@ -37,9 +37,9 @@ async function* mirrorFrames(frames: AsyncIterable<VideoSample>): AsyncGenerator
 /** Encodes the frames that the viewfinder showed, and returns the path of the MP4. */
 export async function writeRecording(
     files: MemoryFileSystem,
-    { lens, startMs, durationMs }: Recording,
+    { lens, startMs, durationMs, isSideways }: Recording,
 ): Promise<string> {
-    const directory = `${files.cacheDirectory}/camera`;
+    const directory = `${files.cacheDirectory}/Camera`;
     const path = `${directory}/${crypto.randomUUID()}.mp4`;
     files.createDirectory(directory);
     await files.copyAsset(LENS_CLIPS[lens], path);
@@ -53,6 +53,7 @@ export async function writeRecording(
         return encodeFrames(lens === 'front' ? mirrorFrames(frames) : frames, {
             ...RECORDING_SETTINGS,
             frameCount,
+            isRotated: isSideways,
         });
     });
     files.writeFile(path, bytes);

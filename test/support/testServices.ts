@@ -3,6 +3,7 @@ import { MoshError } from '@mosh-engine';
 import { createFakeMoshEngine } from '../../dev/fakeMoshEngine';
 import { createMemoryFileSystem } from '../../dev/memoryFileSystem';
 import { createMemoryRecordStore } from '../../dev/memoryRecordStore';
+import { createTestCamera } from './testCamera';
 
 const DEFAULT_VIDEO_INFO = {
     durationMs: 4000,
@@ -70,6 +71,7 @@ export function createTestServices(fileSystemOptions = {}) {
             createThumbnail: (sourcePath, timeMs, outputPath) =>
                 transcoder.extractFrame({ sourcePath, outputPath, timeMs }),
         },
+        camera: createTestCamera((video) => writeCachedVideo(files, video, 'Camera').path),
         permissions: {
             deniedPermissions,
             isGranted,

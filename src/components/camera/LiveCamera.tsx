@@ -61,6 +61,11 @@ export function LiveCamera({ project, onUnavailable }: LiveCameraProps): ReactEl
         recorder.toggleRecording();
     }
 
+    function handleCameraError(): void {
+        setCameraStatus('failed');
+        recorder.stopRecording();
+    }
+
     function flipLens(): void {
         setCameraStatus('starting');
         setLens(lens === 'back' ? 'front' : 'back');
@@ -112,7 +117,7 @@ export function LiveCamera({ project, onUnavailable }: LiveCameraProps): ReactEl
                 ref={cameraRef}
                 lens={lens}
                 onReady={() => setCameraStatus('ready')}
-                onError={() => setCameraStatus('failed')}
+                onError={handleCameraError}
                 onRotationChange={setDeviceRotationDeg}
             />
             {guideClip && guideMode !== 'off' && (

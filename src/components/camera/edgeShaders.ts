@@ -66,8 +66,8 @@ const int TRACE_STEP_COUNT = 8;
 const float TRACE_STEP_LENGTH = 2.0;
 const int TEXTURE_SAMPLE_COUNT = 12;
 const float GOLDEN_ANGLE = 2.4;
-const float MIN_MAGNITUDE = 0.012;
-const float TEXTURE_WEIGHT = 1.1;
+const float MIN_MAGNITUDE = 0.016;
+const float TEXTURE_WEIGHT = 0.85;
 
 // Mean magnitude along the ridge; steps after its end or after a sharp turn count as zero.
 float traceContour(float2 position, float2 direction) {
@@ -118,7 +118,7 @@ half4 main(float2 position) {
 export const LINE_SHADER = `${GRADIENT_FUNCTIONS}
 uniform shader mask;
 
-const float LINE_RADIUS = 0.7;
+const float LINE_RADIUS = 0.8;
 const float ANTIALIAS_WIDTH = 0.5;
 
 half4 main(float2 position) {

@@ -1,9 +1,9 @@
-// The part of expo-file-system that files.ts uses, on node:fs. It fails where the iOS module does.
+// The part of expo-file-system that the app uses, on node:fs. It fails where the iOS module does.
 import * as fs from 'node:fs';
 import { basename, join } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
-export const FileMode = { ReadOnly: fs.constants.O_RDONLY, WriteOnly: fs.constants.O_WRONLY };
+export const FileMode = { ReadOnly: fs.constants.O_RDONLY, WriteOnly: fs.constants.O_WRONLY, ReadWrite: fs.constants.O_RDWR };
 
 export const Paths = {
     document: { uri: 'file:///app%20data/Documents/' },

@@ -1,5 +1,4 @@
-import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
-import { View } from 'react-native';
+import { createElement, useEffect, useEffectEvent, useImperativeHandle } from 'react';
 
 export const CAMERA_START_MS = 100;
 
@@ -29,7 +28,8 @@ export function createTestCamera(writeVideo) {
             const timeout = setTimeout(() => reportReady(), CAMERA_START_MS);
             return () => clearTimeout(timeout);
         }, [props.lens]);
-        return <View testID="viewfinder" {...props} />;
+        // A host element by name: unit tests load this file too, and cannot import react-native.
+        return createElement('View', { testID: 'viewfinder', ...props });
     }
 
     return camera;
