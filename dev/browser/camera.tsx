@@ -1,6 +1,12 @@
 import { noop } from 'es-toolkit';
 import { Asset } from 'expo-asset';
-import { type CSSProperties, type ReactElement, useEffect, useImperativeHandle, useRef } from 'react';
+import {
+    type CSSProperties,
+    type ReactElement,
+    useEffect,
+    useImperativeHandle,
+    useRef,
+} from 'react';
 
 import type { CameraService, ViewfinderProps } from '@/services/cameraTypes';
 
@@ -21,7 +27,13 @@ export function createDemoCamera(files: MemoryFileSystem, scenarios: Scenarios):
     const isAvailable = !scenarios.has('camera-unavailable');
     const isSideways = scenarios.has('sideways');
 
-    function Viewfinder({ ref, lens, onReady, onError, onRotationChange }: ViewfinderProps): ReactElement {
+    function Viewfinder({
+        ref,
+        lens,
+        onReady,
+        onError,
+        onRotationChange,
+    }: ViewfinderProps): ReactElement {
         const videoRef = useRef<HTMLVideoElement>(null);
         const stopRef = useRef<() => void>(noop);
 

@@ -7,7 +7,7 @@ import { pressSystemBack, recordTake, renderCamera, startTake } from '../support
 import { CAMERA_START_MS } from '../support/testCamera';
 
 function failNextSave({ transcoder }, errorCode = 'NO_SPACE') {
-    jest.spyOn(transcoder, 'extractFrame').mockRejectedValueOnce(new MoshError(errorCode, 'test'));
+    jest.spyOn(transcoder, 'probeVideo').mockRejectedValueOnce(new MoshError(errorCode, 'test'));
 }
 
 it('appends several takes in order', async () => {

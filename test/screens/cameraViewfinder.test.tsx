@@ -78,7 +78,10 @@ it('passes the limits as 32-bit integers', async () => {
 
     await props.ref.current.recordVideo({ maxDurationMs: 2900, maxBytes: 64e9 });
 
-    expect(nativeCamera.recordAsync).toHaveBeenCalledWith({ maxDuration: 2, maxFileSize: 2 ** 31 - 1 });
+    expect(nativeCamera.recordAsync).toHaveBeenCalledWith({
+        maxDuration: 2,
+        maxFileSize: 2 ** 31 - 1,
+    });
 });
 
 it('repeats a stop that the camera ignored', async () => {
@@ -105,5 +108,7 @@ it('reports a sideways phone, and rotates its take on Android only', async () =>
     const path = await props.ref.current.recordVideo(LIMITS);
 
     expect(props.onRotationChange).toHaveBeenLastCalledWith(90);
-    expect(rotateVideoTrack.mock.calls).toEqual(Platform.select({ ios: [], android: [[path, 90]] }));
+    expect(rotateVideoTrack.mock.calls).toEqual(
+        Platform.select({ ios: [], android: [[path, 90]] }),
+    );
 });

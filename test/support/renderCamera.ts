@@ -7,7 +7,10 @@ import { CAMERA_START_MS } from './testCamera';
 import { createTestServices } from './testServices';
 
 /** Opens the Camera from the Editor (see renderEditor), and waits until it can record. */
-export async function renderCamera(projectOptions = { videos: [{}] }, services = createTestServices()) {
+export async function renderCamera(
+    projectOptions = { videos: [{}] },
+    services = createTestServices(),
+) {
     const app = await renderEditor(projectOptions, services);
     await openCamera();
     return { ...app, getClips: () => getStoredProject(services, app.project.id).clips };

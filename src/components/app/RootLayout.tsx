@@ -76,7 +76,10 @@ export function RootLayout(): ReactElement | null {
                             name="project/[projectId]/export"
                             options={FULL_SCREEN_TASK}
                         />
-                        <Stack.Screen name="project/[projectId]/camera" options={FULL_SCREEN_TASK} />
+                        <Stack.Screen
+                            name="project/[projectId]/camera"
+                            options={FULL_SCREEN_TASK}
+                        />
                         <Stack.Screen name="settings/index" />
                         <Stack.Screen name="settings/licences" />
                     </Stack.Protected>

@@ -12,7 +12,12 @@ interface CameraExplainerProps {
     children?: ReactNode;
 }
 
-export function CameraExplainer({ icon, title, message, children }: CameraExplainerProps): ReactElement {
+export function CameraExplainer({
+    icon,
+    title,
+    message,
+    children,
+}: CameraExplainerProps): ReactElement {
     return (
         <>
             <ScreenHeader backKind="close" />

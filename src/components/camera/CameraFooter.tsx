@@ -31,12 +31,15 @@ export function CameraFooter({
 
     function describeGuide(): string {
         if (guideClip) return `Line up with clip ${guideClip.order + 1}`;
-        return latestClips.length > 0 ? 'The guide isn’t ready' : 'Guides appear after your first clip';
+        return latestClips.length > 0
+            ? 'The guide isn’t ready'
+            : 'Guides appear after your first clip';
     }
 
     return (
         <View style={tw`flex-row items-center gap-2 px-4`}>
-            <View style={tw.style('flex-1 flex-row items-center gap-1.5', disabled && 'opacity-35')}>
+            <View
+                style={tw.style('flex-1 flex-row items-center gap-1.5', disabled && 'opacity-35')}>
                 {latestClips.length === 0 && (
                     <View style={[thumbnailStyle, tw`border border-dashed border-textMuted/60`]} />
                 )}
@@ -48,7 +51,11 @@ export function CameraFooter({
                         )}
                     </View>
                 ))}
-                <AppText aria-live="polite" variant="small" color="textMuted" style={tw`ml-1.5 flex-1`}>
+                <AppText
+                    aria-live="polite"
+                    variant="small"
+                    color="textMuted"
+                    style={tw`ml-1.5 flex-1`}>
                     {describeGuide()}
                 </AppText>
             </View>

@@ -21,7 +21,8 @@ const GUIDE_OPTIONS: { value: GuideMode; label: string }[] = [
 
 function StatusPill({ text }: { text: string }): ReactElement {
     return (
-        <View style={tw`mx-3 mt-4 min-h-9 justify-center self-center rounded-full bg-background/80 px-3.5 py-1`}>
+        <View
+            style={tw`mx-3 mt-4 min-h-9 justify-center self-center rounded-full bg-background/80 px-3.5 py-1`}>
             <AppText aria-live="polite" variant="smallStrong" style={tw`text-center`}>
                 {text}
             </AppText>

@@ -17,7 +17,12 @@ interface CameraLayoutProps {
 }
 
 /** Shows the whole 9:16 picture. The footer lies below it, or over it on a short screen. */
-export function CameraLayout({ header, controls, footer, children }: CameraLayoutProps): ReactElement {
+export function CameraLayout({
+    header,
+    controls,
+    footer,
+    children,
+}: CameraLayoutProps): ReactElement {
     const [size, handleLayout] = useLayoutSize();
     const { width, height } = getCenterCrop(size, VIEWFINDER_ASPECT_RATIO);
     const footerHeight = Math.max(MIN_FOOTER_HEIGHT, size.height - height);
@@ -25,13 +30,21 @@ export function CameraLayout({ header, controls, footer, children }: CameraLayou
         <View onLayout={handleLayout} style={tw`flex-1 items-center`}>
             {width > 0 && (
                 <View style={[tw`flex-1 justify-between`, { width }]}>
-                    <View style={[tw`absolute top-0 overflow-hidden rounded-panel bg-surface`, { width, height }]}>
+                    <View
+                        style={[
+                            tw`absolute top-0 overflow-hidden rounded-panel bg-surface`,
+                            { width, height },
+                        ]}>
                         {children}
                     </View>
                     {header}
                     <View>
                         <View style={tw`items-center gap-4 pb-5`}>{controls}</View>
-                        <View style={[tw`justify-center bg-background/80`, { minHeight: footerHeight }]}>
+                        <View
+                            style={[
+                                tw`justify-center bg-background/80`,
+                                { minHeight: footerHeight },
+                            ]}>
                             {footer}
                         </View>
                     </View>

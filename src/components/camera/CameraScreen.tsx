@@ -19,7 +19,8 @@ export function CameraScreen({ project }: ProjectScreenProps): ReactElement {
         if (permissionStatus === 'asking') {
             return (
                 <CameraExplainer
-                    icon="videocam-outline" title="Allow camera access"
+                    icon="videocam-outline"
+                    title="Allow camera access"
                     message="Shoot clips and line each one up with the last. Meltframe never records sound."
                 />
             );

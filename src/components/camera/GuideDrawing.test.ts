@@ -1,6 +1,6 @@
-/** @jest-environment @shopify/react-native-skia/jestEnv.mjs */
 import { createElement } from 'react';
 
+import { loadSkia } from './__tests__/headlessSkia';
 import { createImage, createPaint, createPixelReader, renderElement } from './__tests__/pixels';
 import { GuideDrawing } from './GuideDrawing';
 
@@ -11,6 +11,8 @@ const VIEWFINDER_SIZE = { width: 90, height: 160 };
 const BLACK = [0, 0, 0, 255];
 const WHITE = [255, 255, 255, 255];
 const RED = [255, 0, 0, 255];
+
+beforeAll(loadSkia);
 
 /** Draws the guide over a black camera picture. */
 async function renderGhost(frame, options) {

@@ -93,7 +93,10 @@ export function LiveCamera({ project, onUnavailable }: LiveCameraProps): ReactEl
                     )}
                     <View style={tw`w-full flex-row items-center`}>
                         <View style={tw`flex-1 items-center`}>
-                            <RetakeButton project={project} isHidden={recorder.state.status !== 'idle'} />
+                            <RetakeButton
+                                project={project}
+                                isHidden={recorder.state.status !== 'idle'}
+                            />
                         </View>
                         <RecordButton
                             status={recorder.state.status}

@@ -27,7 +27,8 @@ export function OpacitySlider({ opacity, onChange, onCommit }: OpacitySliderProp
     }
 
     return (
-        <View style={tw`w-3/4 min-w-64 flex-row items-center gap-2 rounded-full bg-background/80 px-4`}>
+        <View
+            style={tw`w-3/4 min-w-64 flex-row items-center gap-2 rounded-full bg-background/80 px-4`}>
             <Icon name="contrast" size={18} />
             <Slider
                 label="Ghost opacity"

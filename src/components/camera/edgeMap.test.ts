@@ -1,7 +1,6 @@
-/** @jest-environment @shopify/react-native-skia/jestEnv.mjs */
 import { range } from 'es-toolkit';
 
-import { Skia } from './__tests__/headlessSkia';
+import { loadSkia, Skia } from './__tests__/headlessSkia';
 import { createImage, createPaint, createPixelReader } from './__tests__/pixels';
 import { createEdgeMap } from './edgeMap';
 
@@ -46,7 +45,8 @@ function listLineColumns(y) {
     });
 }
 
-beforeAll(() => {
+beforeAll(async () => {
+    await loadSkia();
     edgeMap = createEdgeMap(createImage({ width: 1280, height: 720 }, 'black', drawBands), 1);
     getPixel = createPixelReader(edgeMap);
 });

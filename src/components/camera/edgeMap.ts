@@ -35,7 +35,10 @@ const compileShader = memoize((source: string) => {
     return effect;
 });
 
-function renderPass({ width, height }: Size, drawPass: (canvas: SkCanvas, bounds: Rect) => void): SkImage {
+function renderPass(
+    { width, height }: Size,
+    drawPass: (canvas: SkCanvas, bounds: Rect) => void,
+): SkImage {
     const surface = getSurface();
     const canvas = surface.getCanvas();
     const bounds = { x: 0, y: 0, width, height };
@@ -63,10 +66,13 @@ function applyShader(source: string, inputs: SkImage[], size: Size, scale = 1): 
     const shader = compileShader(source).makeShaderWithChildren([], children);
     const paint = Skia.Paint();
     paint.setShader(shader);
-    const output = renderPass({ width: size.width * scale, height: size.height * scale }, (canvas) => {
-        canvas.scale(scale, scale);
-        canvas.drawRect({ x: 0, y: 0, ...size }, paint);
-    });
+    const output = renderPass(
+        { width: size.width * scale, height: size.height * scale },
+        (canvas) => {
+            canvas.scale(scale, scale);
+            canvas.drawRect({ x: 0, y: 0, ...size }, paint);
+        },
+    );
     for (const resource of [paint, shader, ...children]) resource.dispose();
     return output;
 }
@@ -77,7 +83,9 @@ function styleLines(lines: SkImage): SkImage {
     const shadowColor = Skia.Color(COLORS.background);
     const paint = Skia.Paint();
     paint.setColorFilter(tint);
-    paint.setImageFilter(Skia.ImageFilter.MakeDropShadow(0, 0, SHADOW_SIGMA, SHADOW_SIGMA, shadowColor));
+    paint.setImageFilter(
+        Skia.ImageFilter.MakeDropShadow(0, 0, SHADOW_SIGMA, SHADOW_SIGMA, shadowColor),
+    );
     return renderPass(lines.getImageInfo(), (canvas) => canvas.drawImage(lines, 0, 0, paint));
 }
 

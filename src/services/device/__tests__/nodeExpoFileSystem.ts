@@ -3,7 +3,11 @@ import * as fs from 'node:fs';
 import { basename, join } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
-export const FileMode = { ReadOnly: fs.constants.O_RDONLY, WriteOnly: fs.constants.O_WRONLY, ReadWrite: fs.constants.O_RDWR };
+export const FileMode = {
+    ReadOnly: fs.constants.O_RDONLY,
+    WriteOnly: fs.constants.O_WRONLY,
+    ReadWrite: fs.constants.O_RDWR,
+};
 
 export const Paths = {
     document: { uri: 'file:///app%20data/Documents/' },
