@@ -9,6 +9,7 @@ import type { Services } from '@/services/types';
 
 import { getClipDirectory, toAbsolutePath } from './paths';
 
+const THUMBNAIL_MAX_SIZE = 640;
 const LAST_FRAME_MAX_SIZE = 1280;
 
 type ClipSource = Pick<Clip, 'id' | 'projectId' | 'origin' | 'sourcePath'>;
@@ -29,15 +30,23 @@ export function hasCurrentImages(clip: Clip): boolean {
     return clip.thumbnailPath === thumbnailPath && clip.lastFramePath === lastFramePath;
 }
 
+/**
+ * Both images come from the transcoder. The thumbnail service can return a frame outside the trim,
+ * and fails on some sources that the transcoder decodes, which would fail their import.
+ */
 export async function writeClipImages(
-    { files, thumbnails, transcoder }: Services,
+    { files, transcoder }: Services,
     clip: ClipSource & Trim & Partial<ClipImages>,
 ): Promise<ClipImages> {
     const images = getImagePaths(clip);
     const sourcePath = toAbsolutePath(files, clip.sourcePath);
     if (clip.thumbnailPath !== images.thumbnailPath) {
-        const outputPath = toAbsolutePath(files, images.thumbnailPath);
-        await thumbnails.createThumbnail(sourcePath, clip.trimInMs, outputPath);
+        await transcoder.extractFrame({
+            sourcePath,
+            outputPath: toAbsolutePath(files, images.thumbnailPath),
+            timeMs: clip.trimInMs,
+            maxSize: THUMBNAIL_MAX_SIZE,
+        });
     }
     if (clip.lastFramePath !== images.lastFramePath) {
         await transcoder.extractFrame({
