@@ -37,6 +37,17 @@ jest.mock('react-native-sortables', () => {
     };
 });
 
+// React Native's mock lacks onDismiss, which iOS calls once a modal is gone.
+jest.mock('react-native/Libraries/Modal/Modal', () => {
+    const { useEffect, useEffectEvent } = require('react');
+    function Modal({ visible, onDismiss, children }) {
+        const reportDismissal = useEffectEvent(() => onDismiss?.());
+        useEffect(() => (visible ? () => reportDismissal() : undefined), [visible]);
+        return visible ? children : null;
+    }
+    return { __esModule: true, default: Modal };
+});
+
 // Jest runs no layout, so every measured view is 300 points square.
 jest.mock('@/hooks/useLayoutSize', () => {
     const result = [{ width: 300, height: 300 }, () => {}];

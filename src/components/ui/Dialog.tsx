@@ -40,7 +40,7 @@ export function Dialog({
             onClose={onClose}
             closesOnBackdropPress={closesOnBackdropPress}
             onModalShow={onShown}
-            onModalHide={onHidden}
+            onHidden={onHidden}
             animationIn="fadeIn"
             animationOut="fadeOut"
             style={tw`m-0`}>

@@ -1,5 +1,6 @@
+import { noop } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
+import { Platform, Pressable } from 'react-native';
 import { ReactNativeModal, type ModalProps } from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
@@ -9,6 +10,8 @@ import { MOTION_DURATION_MS, tw } from '@/constants/theme';
 type OverlayProps = Partial<ModalProps> &
     Pick<ModalProps, 'children' | 'isVisible'> & {
         onClose: () => void;
+        /** Runs once the modal is gone. iOS presents another modal only from then on. */
+        onHidden?: () => void;
         /** False while closing would discard typed text. */
         closesOnBackdropPress?: boolean;
     };
@@ -16,12 +19,15 @@ type OverlayProps = Partial<ModalProps> &
 /** The modal under Sheet and Dialog. The backdrop and Android's Back button close it. */
 export function Overlay({
     onClose,
+    onHidden = noop,
     closesOnBackdropPress = true,
     ...modalProps
 }: OverlayProps): ReactElement {
     const frame = useSafeAreaFrame();
     // react-native-animatable treats a duration of 0 as unset.
     const durationMs = useReducedMotion() ? 1 : MOTION_DURATION_MS;
+    // onModalHide runs before iOS has dismissed the modal, and onDismiss exists only on iOS.
+    const hiddenProps = Platform.OS === 'ios' ? { onDismiss: onHidden } : { onModalHide: onHidden };
     return (
         <ReactNativeModal
             statusBarTranslucent
@@ -43,6 +49,7 @@ export function Overlay({
                 />
             }
             onBackButtonPress={onClose}
+            {...hiddenProps}
             {...modalProps}
         />
     );

@@ -9,7 +9,6 @@ import { useBottomInset } from './Screen';
 interface SheetProps {
     isVisible: boolean;
     onClose: () => void;
-    /** Runs after the closing animation. iOS presents another modal only from then on. */
     onHidden?: () => void;
     children: ReactNode;
 }
@@ -20,7 +19,7 @@ export function Sheet({ isVisible, onClose, onHidden, children }: SheetProps): R
         <Overlay
             isVisible={isVisible}
             onClose={onClose}
-            onModalHide={onHidden}
+            onHidden={onHidden}
             swipeDirection="down"
             onSwipeComplete={onClose}
             style={tw`m-0 justify-end`}>
