@@ -2,11 +2,8 @@ import { sumBy } from 'es-toolkit';
 
 import type { AppFileSystem, Services } from '@/services/types';
 
-import { listPendingTakes } from './pendingTakes';
-
-// Where expo-image-picker, expo-video-thumbnails and expo-camera write, below the cache directory.
-const LIBRARY_DIRECTORY_NAMES = ['ImagePicker', 'VideoThumbnails'];
-const CAMERA_DIRECTORY_NAME = 'Camera';
+// Where the engine, expo-image-picker and expo-video-thumbnails write, below the cache directory.
+const TEMPORARY_DIRECTORY_NAMES = ['exports', 'ImagePicker', 'VideoThumbnails'];
 
 export function getFinishedExportDirectory(files: AppFileSystem): string {
     return `${files.cacheDirectory}/finished-export`;
@@ -32,9 +29,8 @@ export function clearCache({ files, engine }: Services): void {
 }
 
 /** Deletes what an earlier run left behind. Call it only at start-up. */
-export function deleteTemporaryFiles({ files, records }: Services): void {
-    const names = ['exports', ...LIBRARY_DIRECTORY_NAMES];
-    if (listPendingTakes(records).length === 0) names.push(CAMERA_DIRECTORY_NAME);
-    for (const name of names) files.deleteDirectory(`${files.cacheDirectory}/${name}`);
+export function deleteTemporaryFiles(files: AppFileSystem): void {
+    for (const name of TEMPORARY_DIRECTORY_NAMES)
+        files.deleteDirectory(`${files.cacheDirectory}/${name}`);
     for (const directory of listClearableDirectories(files)) files.deleteDirectory(directory);
 }

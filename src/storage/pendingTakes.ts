@@ -3,13 +3,17 @@ import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 
 import type { Clip } from '@/domain/project';
-import type { RecordStore, Services } from '@/services/types';
+import type { AppFileSystem, RecordStore, Services } from '@/services/types';
 
 import { createClip } from './clipFiles';
 import { listKeySuffixes, readJsonRecord } from './jsonRecords';
 import { getClipDirectory, getSourcePath, toAbsolutePath } from './paths';
+import { readProject } from './projectRepository';
 
 const KEY_PREFIX = 'take/';
+const CAMERA_PROJECT_KEY = 'cameraProjectId';
+/** Where expo-camera writes, below the cache directory. */
+const CAMERA_DIRECTORY_NAME = 'Camera';
 
 const pendingTakeSchema = z.object({
     projectId: z.uuid(),
@@ -21,6 +25,10 @@ const pendingTakeSchema = z.object({
 
 /** A recording that no project record refers to yet. */
 export type PendingTake = z.infer<typeof pendingTakeSchema>;
+
+function getRecordedPath(files: AppFileSystem, take: PendingTake): string {
+    return `${files.cacheDirectory}/${take.cachePath}`;
+}
 
 /** Returns the pending takes, oldest first. */
 export function listPendingTakes(records: RecordStore): PendingTake[] {
@@ -48,6 +56,24 @@ export function registerTake(
     return take;
 }
 
+/** Names the project that owns whatever the camera writes from now on. */
+export function setCameraProject(records: RecordStore, projectId: string): void {
+    records.setRecord(CAMERA_PROJECT_KEY, projectId);
+}
+
+/** Registers the recordings of a run that stopped before it could. Call it only at start-up. */
+export function registerCameraFiles(services: Services): void {
+    const { records, files } = services;
+    const projectId = records.getRecord(CAMERA_PROJECT_KEY) ?? '';
+    const hasProject = readProject(records, projectId).status !== 'missing';
+    const registeredPaths = listPendingTakes(records).map((take) => getRecordedPath(files, take));
+    for (const { path } of files.listFiles(`${files.cacheDirectory}/${CAMERA_DIRECTORY_NAME}`)) {
+        if (registeredPaths.includes(path)) continue;
+        if (hasProject) registerTake(services, projectId, path);
+        else files.deleteFile(path);
+    }
+}
+
 export function unregisterTake(records: RecordStore, take: PendingTake): void {
     records.deleteRecord(KEY_PREFIX + take.clipId);
 }
@@ -56,7 +82,7 @@ export function unregisterTake(records: RecordStore, take: PendingTake): void {
 export async function createTakeClip(services: Services, take: PendingTake): Promise<Clip> {
     const { files } = services;
     const { projectId, clipId, cachePath } = take;
-    const recordedPath = `${files.cacheDirectory}/${cachePath}`;
+    const recordedPath = getRecordedPath(files, take);
     const sourcePath = getSourcePath(projectId, clipId, cachePath);
     if (files.getFileInfo(recordedPath)) {
         files.createDirectory(toAbsolutePath(files, getClipDirectory(projectId, clipId)));
@@ -66,7 +92,7 @@ export async function createTakeClip(services: Services, take: PendingTake): Pro
 }
 
 export function discardTake({ records, files }: Services, take: PendingTake): void {
-    files.deleteFile(`${files.cacheDirectory}/${take.cachePath}`);
+    files.deleteFile(getRecordedPath(files, take));
     files.deleteDirectory(toAbsolutePath(files, getClipDirectory(take.projectId, take.clipId)));
     unregisterTake(records, take);
 }

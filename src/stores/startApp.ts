@@ -21,7 +21,7 @@ export function startApp(services: Services): App {
     const stores = createStores(services);
     // No clean-up step may prevent the start; one that fails runs again at the next start.
     attempt(() => completeDeletions(services));
-    attempt(() => deleteTemporaryFiles(services));
+    attempt(() => deleteTemporaryFiles(services.files));
     attempt(() => stores.settings.updateSettings({ lastAppVersion: APP_VERSION }));
     const [, wasExportInterrupted] = attempt(() => deleteExportJob(services.records));
     return {

@@ -1,7 +1,7 @@
-import { attemptAsync } from 'es-toolkit';
+import { attempt, attemptAsync } from 'es-toolkit';
 
 import { appendClip, checkClipLimit } from '@/domain/edits';
-import { isUnusableSourceError } from '@/domain/errors';
+import { getErrorCode, isUnusableSourceError } from '@/domain/errors';
 import { findClip } from '@/domain/project';
 import type { Services } from '@/services/types';
 import {
@@ -9,7 +9,9 @@ import {
     discardTake,
     listPendingTakes,
     type PendingTake,
+    registerCameraFiles,
     registerTake,
+    setCameraProject,
     unregisterTake,
 } from '@/storage/pendingTakes';
 
@@ -17,6 +19,8 @@ import type { EditorStore } from './editorStore';
 import type { ProjectsStore } from './projectsStore';
 
 export interface TakeActions {
+    /** Call it before recording, so that the next start knows whose an unsaved recording is. */
+    beginTake: (projectId: string) => void;
     /**
      * Appends a recording to the project and returns the clip's id. A recording that is too short
      * or holds no video is discarded. After any other failure it stays pending, for another call
@@ -51,13 +55,24 @@ export function createTakeActions(
         });
     }
 
+    async function recoverTake(take: PendingTake): Promise<void> {
+        try {
+            await savePendingTake(take);
+        } catch (error) {
+            // A recording that the camera never finalised stays unreadable.
+            if (getErrorCode(error) === 'SOURCE_UNREADABLE') discardTake(services, take);
+        }
+    }
+
     return {
+        beginTake: (projectId) => setCameraProject(services.records, projectId),
         async saveTake(projectId, recordedPath) {
             return await savePendingTake(registerTake(services, projectId, recordedPath));
         },
         async recoverTakes() {
+            attempt(() => registerCameraFiles(services));
             for (const take of listPendingTakes(services.records)) {
-                await attemptAsync(() => savePendingTake(take));
+                await attemptAsync(() => recoverTake(take));
             }
         },
     };
