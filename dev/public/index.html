@@ -33,6 +33,11 @@
                 padding-bottom: var(--inset-bottom, 0) !important;
             }
 
+            /* Expo's reload indicator would cover the app's controls. */
+            .__expo_fast_refresh {
+                display: none !important;
+            }
+
             body:has(> .phone-frame) {
                 display: grid;
                 place-items: center;

@@ -15,6 +15,7 @@ import { useTrimEditor } from '@/hooks/useTrimEditor';
 import { FrameSteppers } from './FrameSteppers';
 import { FrameStrip } from './FrameStrip';
 import { SourceOverview } from './SourceOverview';
+import { StripPlayhead } from './StripPlayhead';
 import { TrimReadout } from './TrimReadout';
 import { TrimSelector } from './TrimSelector';
 
@@ -46,6 +47,7 @@ export function ClipTrimmer({
                 <TrimReadout trim={editor.trim} />
                 <TrimSelector editor={editor} window={window}>
                     <FrameStrip clip={clip} window={window} />
+                    <StripPlayhead playback={playback} window={window} />
                 </TrimSelector>
                 <FrameSteppers editor={editor} />
                 {clip.durationMs > MIN_TRIM_WINDOW_MS && <SourceOverview editor={editor} />}

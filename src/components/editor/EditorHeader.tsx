@@ -66,7 +66,7 @@ export function EditorHeader({ project }: { project: Project }): ReactElement {
                             Aspect and quality
                         </AppText>
                         <AppText variant="small" color="textMuted">
-                            Both change how the clips melt, so the preview follows them.
+                            Both change how your clips melt.
                         </AppText>
                     </View>
                     <FormatControls project={project} isRaised />

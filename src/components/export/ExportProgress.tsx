@@ -22,9 +22,9 @@ function describeStep(job: ExportJob, clipCount: number): string {
         case 'preparing':
             return 'Getting ready';
         case 'encoding':
-            return `Preparing clip ${job.clipIndex + 1} of ${clipCount}`;
-        case 'moshing':
             return `Melting clip ${job.clipIndex + 1} of ${clipCount}`;
+        case 'moshing':
+            return 'Joining the clips';
         default:
             return 'Finishing your video';
     }

@@ -1,7 +1,7 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useStore } from 'zustand';
 
@@ -10,6 +10,7 @@ import { tw } from '@/constants/theme';
 import { formatTimecode } from '@/domain/format';
 import type { TimeRange } from '@/domain/trim';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { usePlayhead } from '@/hooks/usePlayhead';
 import type { PlaybackStore } from '@/stores/playbackStore';
 
 const ACCESSIBILITY_STEP_MS = 1000;
@@ -27,18 +28,11 @@ export function Scrubber({
     children,
 }: ScrubberProps): ReactElement {
     const [{ width }, handleLayout] = useLayoutSize();
-    const playheadMs = useSharedValue(startMs);
+    const playheadMs = usePlayhead(playback);
     const elapsedText = useStore(playback, (state) =>
         formatTimecode(Math.max(0, state.positionMs - startMs)),
     );
     const { scrubTo, endScrub } = playback;
-
-    useEffect(() => {
-        playheadMs.set(playback.getState().positionMs);
-        return playback.subscribe(({ positionMs, isScrubbing }) => {
-            if (!isScrubbing) playheadMs.set(positionMs);
-        });
-    }, [playback, playheadMs]);
 
     const movePlayhead = ({ x }: { x: number }): void => {
         'worklet';

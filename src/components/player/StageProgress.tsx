@@ -14,7 +14,7 @@ export function StageProgress({ label, value }: { label: string; value: number }
         <Animated.View
             entering={FadeIn.duration(MOTION_DURATION_MS).delay(APPEARANCE_DELAY_MS)}
             style={[tw`absolute inset-0 items-center justify-center`, { pointerEvents: 'none' }]}>
-            <View style={tw`min-w-32 gap-2 rounded-card bg-background/75 px-3.5 py-3`}>
+            <View style={tw`min-w-28 gap-2 rounded-card bg-background/85 p-3`}>
                 <AppText
                     variant="smallStrong"
                     style={[tw`text-center`, { fontVariant: ['tabular-nums'] }]}>

@@ -7,7 +7,7 @@ import { OptionTiles } from '@/components/ui/OptionTiles';
 import { Panel } from '@/components/ui/Panel';
 import { SliderRow } from '@/components/ui/SliderRow';
 import { tw } from '@/constants/theme';
-import { formatCount, formatDuration } from '@/domain/format';
+import { formatDuration } from '@/domain/format';
 
 import { ColourControls } from './ColourControls';
 import { ModeGuide } from './ModeGuide';
@@ -24,12 +24,12 @@ const MODE_SLIDERS: Record<Exclude<TransitionMode, 'cut'>, ModeSlider[]> = {
     flow: [{ field: 'flowStrength', label: 'Strength', step: 1, formatValue: String }],
     stutter: [{ field: 'stutterFrames', label: 'Repeated frames', step: 1, formatValue: String }],
     repeat: [
-        { field: 'repeatLengthMs', label: 'Loop length', step: 100, formatValue: formatDuration },
+        { field: 'repeatLengthMs', label: 'Length', step: 100, formatValue: formatDuration },
         {
             field: 'repeatCount',
-            label: 'Loop count',
+            label: 'Repeats',
             step: 1,
-            formatValue: (count) => formatCount(count, 'time'),
+            formatValue: (count) => `× ${count}`,
         },
     ],
 };
@@ -59,11 +59,12 @@ export function TransitionControls({ settings, onChange }: TransitionControlsPro
                 <ModeGuide />
             ) : (
                 <>
-                    <Panel style={tw`px-4 pt-3`}>
+                    <Panel style={tw`flex-row gap-6 px-4 pt-3`}>
                         {MODE_SLIDERS[settings.mode].map(({ field, ...sliderProps }) => (
                             <SliderRow
                                 key={field}
                                 {...sliderProps}
+                                style={tw`flex-1`}
                                 value={settings[field]}
                                 range={TRANSITION_RANGES[field]}
                                 onCommit={(value) => onChange({ [field]: value })}

@@ -26,7 +26,7 @@ export function OptionTiles<Value extends string>({
     renderIcon,
     isRaised = false,
 }: OptionTilesProps<Value>): ReactElement {
-    const paddingClass = useIsCompact() ? 'py-1' : 'py-2.5';
+    const paddingClass = useIsCompact() ? 'py-1.5' : 'py-2.5';
     const backgroundClass = isRaised ? 'bg-surfaceRaised' : 'bg-surface';
     return (
         <View role="radiogroup" aria-label={label} style={tw`flex-row gap-2`}>

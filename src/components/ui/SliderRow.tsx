@@ -6,7 +6,7 @@ import { tw } from '@/constants/theme';
 import { AppText } from './AppText';
 import { Slider, type SliderProps } from './Slider';
 
-interface SliderRowProps extends Omit<SliderProps, 'valueText' | 'onDrag' | 'style'> {
+interface SliderRowProps extends Omit<SliderProps, 'valueText' | 'onDrag'> {
     formatValue: (value: number) => string;
     /** Shown instead of the label. */
     heading?: ReactNode;
@@ -17,6 +17,7 @@ export function SliderRow({
     formatValue,
     heading,
     onCommit,
+    style,
     ...sliderProps
 }: SliderRowProps): ReactElement {
     const [draggedValue, setDraggedValue] = useState<number | null>(null);
@@ -28,7 +29,7 @@ export function SliderRow({
     }
 
     return (
-        <View>
+        <View style={style}>
             <View style={tw`flex-row items-center justify-between gap-2`}>
                 {heading ?? <AppText aria-hidden>{sliderProps.label}</AppText>}
                 <AppText variant="monoSmall">{valueText}</AppText>
