@@ -49,3 +49,9 @@ export async function setAppState(state) {
     act(() => AppState.emitChange(state));
     await advanceTime();
 }
+
+export async function renderExport(projectOptions = {}) {
+    const app = await renderEditor({ videos: [{}, {}], ...projectOptions });
+    await pressButton('Export');
+    return app;
+}

@@ -1,8 +1,9 @@
 import { updateTransition } from '@/domain/edits';
 import { loadProjects } from '@/storage/projectRepository';
 import { createStores } from '@/stores/createStores';
+import { startApp } from '@/stores/startApp';
 
-import { writeCachedVideo } from './testServices';
+import { createTestServices, writeCachedVideo } from './testServices';
 
 /**
  * Stores a project as an earlier run of the app would have. `videos` are partial VideoInfo objects,
@@ -34,4 +35,32 @@ export function getStoredProject(services, projectId) {
 
 export function deleteSource({ files }, clip) {
     files.deleteFile(`${files.documentDirectory}/${clip.sourcePath}`);
+}
+
+/** Stores a project (see storeProject), then starts the app's stores without its screens. */
+export async function startWithProject(projectOptions, services = createTestServices()) {
+    const project = await storeProject(services, projectOptions);
+    return { services, project, ...startApp(services).stores };
+}
+
+export async function restartStores(services) {
+    const app = startApp(services);
+    await app.takeRecovery;
+    return app;
+}
+
+/** Returns the sorted relative paths of all files in the documents directory. */
+export function listDocumentPaths({ files }) {
+    return files
+        .listFiles(files.documentDirectory)
+        .map(({ path }) => path.slice(files.documentDirectory.length + 1))
+        .sort();
+}
+
+/** Returns the sorted relative paths that the records of `projects` refer to. */
+export function listReferencedPaths(...projects) {
+    return projects
+        .flatMap((project) => project.clips)
+        .flatMap((clip) => [clip.sourcePath, clip.thumbnailPath, clip.lastFramePath])
+        .sort();
 }
