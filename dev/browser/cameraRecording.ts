@@ -1,5 +1,5 @@
 import dahliaClip from '@assets/demo/dahlia.mp4';
-import ridgesClip from '@assets/demo/ridges.mp4';
+import sunsetClip from '@assets/demo/sunset.mp4';
 import { FPS, toFrames, toMilliseconds } from '@mosh-engine';
 import { range } from 'es-toolkit';
 import type { VideoSample } from 'mediabunny';
@@ -10,7 +10,7 @@ import type { MemoryFileSystem } from '../memoryFileSystem';
 import { decodeFrames, withVideoTrack } from './videoDecoding';
 import { encodeFrames } from './videoEncoding';
 
-export const LENS_CLIPS: Record<CameraLens, number> = { back: ridgesClip, front: dahliaClip };
+export const LENS_CLIPS: Record<CameraLens, number> = { back: sunsetClip, front: dahliaClip };
 
 export const RECORDING_SETTINGS = {
     width: 720,

@@ -42,17 +42,22 @@ test('guides', async ({ page }) => {
         await page.getByRole('radio', { name: mode }).click();
         await captureWithText(page, 'Line up with clip 1', mode.toLowerCase());
     }
+    await recordTake(page);
+    await getButton(page, 'Retake').click();
+    await captureWithText(page, 'Take removed', 'retake');
 });
 
 test('take', async ({ page }) => {
-    await openCamera(page, ['slow-files']);
+    await openCamera(page);
     await recordGuide(page);
     await startTake(page);
     await captureState(page, 'camera-recording');
+    // The take never finishes encoding, so the state lasts for every viewport.
+    await page.evaluate(() => {
+        VideoEncoder.prototype.flush = () => new Promise(() => {});
+    });
     await getButton(page, 'Stop recording').click();
     await captureWithText(page, 'Saving your take', 'saving');
-    await getButton(page, 'Retake').click();
-    await captureWithText(page, 'Take removed', 'retake');
 });
 
 for (const [name, aspect, scenarios] of [

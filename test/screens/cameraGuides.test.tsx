@@ -6,6 +6,7 @@ import { updateClip } from '@/domain/edits';
 import { advanceTime, pressButton, renderEditor, selectOption } from '../support/renderApp';
 import { openCamera, recordTake, renderCamera, startTake } from '../support/renderCamera';
 import { deleteSource } from '../support/storedProjects';
+import { CAMERA_START_MS } from '../support/testCamera';
 
 // An image is represented by its URI. GuideDrawing.test.ts checks the pixels.
 jest.requireMock('@shopify/react-native-skia').useImage = (uri) => uri;
@@ -64,11 +65,12 @@ it('makes each take the next guide', async () => {
     expect(screen.getByText('Line up with clip 2')).toBeOnTheScreen();
 });
 
-it('computes the edge map once per guide', async () => {
+it('does not recompute the edge map for a lens flip or a recording', async () => {
     createEdgeMap.mockClear();
     await renderCamera();
 
-    rotatePhone(90);
+    await pressButton('Switch to front camera');
+    await advanceTime(CAMERA_START_MS);
     await startTake(3000);
 
     expect(createEdgeMap).toHaveBeenCalledTimes(1);

@@ -6,10 +6,9 @@ import { IconButton } from '@/components/ui/IconButton';
 import { MediaImage } from '@/components/ui/MediaImage';
 import { tw } from '@/constants/theme';
 import type { Clip, Project } from '@/domain/project';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { useSequence } from '@/hooks/useSequence';
 import type { CameraLens } from '@/services/cameraTypes';
-
-const LATEST_CLIP_COUNT = 3;
 
 interface CameraFooterProps {
     project: Project;
@@ -26,11 +25,12 @@ export function CameraFooter({
     disabled,
     onFlipLens,
 }: CameraFooterProps): ReactElement {
-    const latestClips = useSequence(project).clips.slice(-LATEST_CLIP_COUNT);
+    const thumbnailCount = useIsCompact() ? 2 : 3;
+    const latestClips = useSequence(project).clips.slice(-thumbnailCount);
     const thumbnailStyle = tw`h-12 w-9 overflow-hidden rounded-lg`;
 
     function describeGuide(): string {
-        if (guideClip) return `Line up with clip ${guideClip.order + 1}`;
+        if (guideClip) return `Line up with clip\u00A0${guideClip.order + 1}`;
         return latestClips.length > 0
             ? 'The guide isn’t ready'
             : 'Guides appear after your first clip';

@@ -60,7 +60,7 @@ export function CameraHeader({
                     value={guideMode}
                     disabled={!hasGuide}
                     onChange={onGuideModeChange}
-                    style={tw`mr-auto bg-background/80`}
+                    style={tw`mr-auto bg-background/90`}
                 />
                 <Button isSmall label="Done" variant="inverse" onPress={goBack} />
                 {margin}

@@ -1,10 +1,11 @@
 import { FilterMode, Image, type SkImage } from '@shopify/react-native-skia';
+import { mapValues } from 'es-toolkit';
 import { type ReactElement, useMemo } from 'react';
 
 import { type DeviceRotationDeg, getGuideSize } from '@/domain/cameraGeometry';
 import type { Size } from '@/domain/geometry';
 
-import { createEdgeMap } from './edgeMap';
+import { createEdgeMap, MAX_ANALYSIS_SIZE } from './edgeMap';
 
 export interface GuideOptions {
     mode: 'outline' | 'ghost';
@@ -27,10 +28,11 @@ export function GuideDrawing({
     exportRatio,
     rotationDeg,
 }: GuideDrawingProps): ReactElement {
-    const image = useMemo(
-        () => (mode === 'outline' ? createEdgeMap(frame, exportRatio) : frame),
-        [exportRatio, frame, mode],
-    );
+    const image = useMemo(() => {
+        if (mode === 'ghost') return frame;
+        const analysisSize = getGuideSize(MAX_ANALYSIS_SIZE, exportRatio, rotationDeg);
+        return createEdgeMap(frame, mapValues(analysisSize, Math.round));
+    }, [exportRatio, frame, mode, rotationDeg]);
     const { width, height } = getGuideSize(viewfinderSize, exportRatio, rotationDeg);
     return (
         <Image

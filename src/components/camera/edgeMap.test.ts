@@ -47,7 +47,8 @@ function listLineColumns(y) {
 
 beforeAll(async () => {
     await loadSkia();
-    edgeMap = createEdgeMap(createImage({ width: 1280, height: 720 }, 'black', drawBands), 1);
+    const frame = createImage({ width: 1280, height: 720 }, 'black', drawBands);
+    edgeMap = createEdgeMap(frame, { width: 360, height: 360 });
     getPixel = createPixelReader(edgeMap);
 });
 

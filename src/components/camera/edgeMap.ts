@@ -12,14 +12,16 @@ import { memoize, once } from 'es-toolkit';
 import { COLORS } from '@/constants/theme';
 import { getCenterCrop, type Rect, type Size } from '@/domain/geometry';
 
-import { CONTOUR_MASK_SHADER, GRADIENT_SHADER, LINE_SHADER } from './edgeShaders';
+import { CONTOUR_MASK_SHADER, DESPECKLE_SHADER, GRADIENT_SHADER, LINE_SHADER } from './edgeShaders';
 
-// A fixed size gives the same detail and line width whatever the frame's resolution.
-const ANALYSIS_SHORT_EDGE = 360;
+/** Corresponds to the whole viewfinder, so that detail and line width are the same for every crop. */
+export const MAX_ANALYSIS_SIZE: Size = { width: 360, height: 640 };
+
 const OUTPUT_SCALE = 2;
-const SURFACE_EDGE = (OUTPUT_SCALE * ANALYSIS_SHORT_EDGE * 16) / 9;
-const FINE_BLUR_SIGMA = 1.6;
+const SURFACE_EDGE = OUTPUT_SCALE * MAX_ANALYSIS_SIZE.height;
+const FINE_BLUR_SIGMA = 1.4;
 const COARSE_BLUR_SIGMA = 3.5;
+const DENSITY_BLUR_SIGMA = 7;
 const SHADOW_SIGMA = 1.5;
 
 /** One GPU surface serves every pass of every edge map. */
@@ -86,23 +88,29 @@ function styleLines(lines: SkImage): SkImage {
     paint.setImageFilter(
         Skia.ImageFilter.MakeDropShadow(0, 0, SHADOW_SIGMA, SHADOW_SIGMA, shadowColor),
     );
-    return renderPass(lines.getImageInfo(), (canvas) => canvas.drawImage(lines, 0, 0, paint));
+    return renderPass(lines.getImageInfo(), (canvas) => {
+        // The shadow of a thin line is faint, so it is drawn twice.
+        canvas.drawImage(lines, 0, 0, paint);
+        canvas.drawImage(lines, 0, 0, paint);
+    });
 }
 
-/** Returns the contours of `frame`, centre-cropped to `aspectRatio`, on a transparent background. */
-export function createEdgeMap(frame: SkImage, aspectRatio: number): SkImage | null {
-    const size = {
-        width: Math.round(ANALYSIS_SHORT_EDGE * Math.max(1, aspectRatio)),
-        height: Math.round(ANALYSIS_SHORT_EDGE / Math.min(1, aspectRatio)),
-    };
+/**
+ * Returns the contours of `frame` on a transparent background. The frame is centre-cropped and
+ * analysed at `size`, which is in whole pixels and fits MAX_ANALYSIS_SIZE upright or sideways.
+ */
+export function createEdgeMap(frame: SkImage, size: Size): SkImage | null {
     const fine = cropAndBlur(frame, size, FINE_BLUR_SIGMA);
     const coarse = cropAndBlur(frame, size, COARSE_BLUR_SIGMA);
     const gradient = applyShader(GRADIENT_SHADER, [fine, coarse], size);
     const mask = applyShader(CONTOUR_MASK_SHADER, [gradient], size);
     const lines = applyShader(LINE_SHADER, [gradient, mask], size, OUTPUT_SCALE);
-    const styledLines = styleLines(lines);
+    const outputSize = { width: lines.width(), height: lines.height() };
+    const density = cropAndBlur(lines, outputSize, DENSITY_BLUR_SIGMA);
+    const cleanLines = applyShader(DESPECKLE_SHADER, [lines, density], outputSize);
+    const styledLines = styleLines(cleanLines);
     // A texture belongs to this thread's GPU context, and the canvas draws on the UI thread.
     const edgeMap = styledLines.makeNonTextureImage();
-    for (const image of [fine, coarse, gradient, mask, lines, styledLines]) image.dispose();
+    for (const image of [fine, coarse, gradient, mask, lines, density, cleanLines, styledLines]) { image.dispose(); }
     return edgeMap;
 }

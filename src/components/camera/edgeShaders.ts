@@ -11,11 +11,12 @@ uniform shader fine;
 uniform shader coarse;
 
 const float COARSE_SAMPLE_DISTANCE = 3.0;
+const float COARSE_WEIGHT = 0.75;
 
 float3 getColor(float2 position, float x, float y) {
     float2 offset = float2(x, y);
     half4 coarseColor = coarse.eval(position + COARSE_SAMPLE_DISTANCE * offset);
-    return 0.5 * (float3(fine.eval(position + offset).rgb) + float3(coarseColor.rgb));
+    return mix(float3(fine.eval(position + offset).rgb), float3(coarseColor.rgb), COARSE_WEIGHT);
 }
 
 half4 main(float2 position) {
@@ -66,8 +67,8 @@ const int TRACE_STEP_COUNT = 8;
 const float TRACE_STEP_LENGTH = 2.0;
 const int TEXTURE_SAMPLE_COUNT = 12;
 const float GOLDEN_ANGLE = 2.4;
-const float MIN_MAGNITUDE = 0.016;
-const float TEXTURE_WEIGHT = 0.85;
+const float MIN_MAGNITUDE = 0.02;
+const float TEXTURE_WEIGHT = 0.75;
 
 // Mean magnitude along the ridge; steps after its end or after a sharp turn count as zero.
 float traceContour(float2 position, float2 direction) {
@@ -118,11 +119,20 @@ half4 main(float2 position) {
 export const LINE_SHADER = `${GRADIENT_FUNCTIONS}
 uniform shader mask;
 
-const float LINE_RADIUS = 0.8;
+const float LINE_RADIUS = 0.7;
 const float ANTIALIAS_WIDTH = 0.5;
 
 half4 main(float2 position) {
     float offset = getRidgeOffset(position, getNormal(position));
     float coverage = saturate(0.5 + (LINE_RADIUS - abs(offset)) / ANTIALIAS_WIDTH);
     return half4(coverage * smoothstep(0.2, 0.6, mask.eval(position).a));
+}`;
+
+/** Removes specks: a short fragment is fainter than a line in `density`, a blur of `lines`. */
+export const DESPECKLE_SHADER = `
+uniform shader lines;
+uniform shader density;
+
+half4 main(float2 position) {
+    return lines.eval(position) * smoothstep(0.09, 0.11, density.eval(position).a);
 }`;
