@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createEdgeMap } from '@/components/camera/edgeMap';
 import { updateClip } from '@/domain/edits';
 
+import { dragSlider } from '../support/controls';
 import { advanceTime, pressButton, renderEditor, selectOption } from '../support/renderApp';
 import { openCamera, recordTake, renderCamera, startTake } from '../support/renderCamera';
 import { deleteSource } from '../support/storedProjects';
@@ -11,15 +12,12 @@ import { CAMERA_START_MS } from '../support/testCamera';
 // An image is represented by its URI. GuideDrawing.test.ts checks the pixels.
 jest.requireMock('@shopify/react-native-skia').useImage = (uri) => uri;
 jest.mock('@/components/camera/edgeMap', () => ({
+    ...jest.requireActual('@/components/camera/edgeMap'),
     createEdgeMap: jest.fn((uri) => `edges of ${uri}`),
 }));
 
 function getGuide(name = /^(Ghost|Outline) of/) {
     return screen.getByRole('img', { name }).findByType('skImage').props;
-}
-
-function setOpacity(percent) {
-    fireEvent(screen.getByLabelText('Ghost opacity'), 'slidingComplete', percent);
 }
 
 function rotatePhone(rotationDeg) {
@@ -30,7 +28,7 @@ it('acceptance check 4: Ghost overlays the last frame, and a take is appended wi
     const { project } = await renderCamera();
 
     await selectOption('Ghost');
-    setOpacity(65);
+    await dragSlider('Ghost opacity', 65);
     expect(getGuide('Ghost of clip 1').image).toContain(project.clips[0].lastFramePath);
     expect(getGuide().opacity).toBe(0.65);
 
@@ -115,7 +113,7 @@ it('skips a last clip whose source is missing, as a render does', async () => {
 it('remembers the mode and opacity after a restart', async () => {
     const { services } = await renderCamera();
     await selectOption('Ghost');
-    setOpacity(70);
+    await dragSlider('Ghost opacity', 70);
     screen.unmount();
 
     await renderCamera({ videos: [{}] }, services);

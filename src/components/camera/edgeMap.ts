@@ -111,6 +111,8 @@ export function createEdgeMap(frame: SkImage, size: Size): SkImage | null {
     const styledLines = styleLines(cleanLines);
     // A texture belongs to this thread's GPU context, and the canvas draws on the UI thread.
     const edgeMap = styledLines.makeNonTextureImage();
-    for (const image of [fine, coarse, gradient, mask, lines, density, cleanLines, styledLines]) { image.dispose(); }
+    for (const image of [fine, coarse, gradient, mask, lines, density, cleanLines, styledLines]) {
+        image.dispose();
+    }
     return edgeMap;
 }
