@@ -16,7 +16,7 @@ export default defineConfig({
         baseURL: BASE_URL,
         viewport: { width: 390, height: 844 },
         launchOptions: getLaunchOptions(),
-        actionTimeout: 60_000,
+        actionTimeout: 30_000,
         screenshot: 'only-on-failure',
     },
     projects: [

@@ -14,6 +14,9 @@ const DEVICES: { size: ViewportSize; insets: SafeAreaInsets }[] = [
 
 /** Saves the current state as screenshots/WIDTHxHEIGHT/`name`.png for each device. */
 export async function captureState(page: Page, name: string) {
+    await page.waitForFunction(() =>
+        [...document.querySelectorAll('video')].every((video) => !video.seeking),
+    );
     for (const { size, insets } of DEVICES) {
         await page.setViewportSize(size);
         await page.evaluate(setSafeAreaInsets, insets);

@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import { basename } from 'node:path';
 
 import { test } from '@playwright/test';
 import { mean } from 'es-toolkit';
@@ -76,4 +77,21 @@ export function getMeanColour(frame: Uint8Array) {
 /** Returns the mean absolute difference of the channel values, from 0 to 255. */
 export function getFrameDifference(first: Uint8Array, second: Uint8Array) {
     return mean([...first].map((value, index) => Math.abs(value - second[index])));
+}
+
+/** Writes `sourcePath` repeated `loopCount` times, without encoding, and returns its path. */
+export function createLoopedClip(sourcePath: string, loopCount: number) {
+    const path = test.info().outputPath('looped.mp4');
+    runTool('ffmpeg', [
+        ['-stream_loop', `${loopCount - 1}`, '-i', sourcePath, '-an', '-c', 'copy', path],
+    ]);
+    return path;
+}
+
+export function createScaledClip(sourcePath: string, width: number, height: number) {
+    const path = test.info().outputPath(basename(sourcePath));
+    runTool('ffmpeg', [
+        ['-i', sourcePath, '-vf', `scale=${width}:${height}`, '-preset', 'ultrafast', path],
+    ]);
+    return path;
 }
