@@ -1,6 +1,5 @@
 import { DEFAULT_TRANSITION } from '@mosh-engine';
 
-import { buildProject } from '../../test/support/factories';
 import {
     getTransitionSettings,
     moveClip,
@@ -9,6 +8,7 @@ import {
     updateTransition,
 } from './edits';
 import { getSequence } from './sequence';
+import { buildProject } from '../../test/support/factories';
 
 function buildFlowIntoSecondClip() {
     const project = buildProject([{}, {}, {}]);

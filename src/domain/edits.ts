@@ -57,9 +57,12 @@ export function updateClip(project: Project, clipId: string, changes: Partial<Cl
     };
 }
 
-export function getTransitionSettings(project: Project, toClipId: string): TransitionSettings {
-    const transition = project.transitions.find((candidate) => candidate.toClipId === toClipId);
+export function toTransitionSettings(transition: Transition | undefined): TransitionSettings {
     return transition ? omit(transition, ['id', 'projectId', 'toClipId']) : DEFAULT_TRANSITION;
+}
+
+export function getTransitionSettings(project: Project, clipId: string): TransitionSettings {
+    return toTransitionSettings(project.transitions.find(({ toClipId }) => toClipId === clipId));
 }
 
 export function updateTransition(

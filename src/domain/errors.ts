@@ -3,10 +3,11 @@ import { MIN_TRIM_MS, type MoshErrorCode, toMoshError } from '@mosh-engine';
 import { MIN_SOURCE_SHORT_EDGE } from '@/constants/limits';
 
 import { CLIP_LIMIT_MESSAGE, formatDuration } from './format';
+import type { Clip } from './project';
 
 type LimitErrorCode = 'SOURCE_TOO_SHORT' | 'SOURCE_TOO_SMALL' | 'TOO_MANY_CLIPS';
 
-export type ErrorCode = MoshErrorCode | LimitErrorCode;
+type ErrorCode = MoshErrorCode | LimitErrorCode;
 
 export class LimitError extends Error {
     readonly code: LimitErrorCode;
@@ -45,6 +46,18 @@ export function getErrorCode(error: unknown): ErrorCode {
 
 export function describeError(error: unknown): string {
     return ERROR_DESCRIPTIONS[getErrorCode(error)];
+}
+
+const DECODE_ERROR_CODES: ErrorCode[] = [
+    'SOURCE_UNREADABLE',
+    'NO_VIDEO_TRACK',
+    'UNSUPPORTED_CODEC',
+];
+
+/** Names `clip`, the one that the render had reached, if its source is the cause. */
+export function describeRenderError(code: MoshErrorCode, clip: Clip | undefined): string {
+    const prefix = clip && DECODE_ERROR_CODES.includes(code) ? `Clip ${clip.order + 1}: ` : '';
+    return prefix + ERROR_DESCRIPTIONS[code];
 }
 
 const UNUSABLE_SOURCE_CODES: ErrorCode[] = [

@@ -1,5 +1,5 @@
-import { buildProject } from '../../test/support/factories';
 import { findLimitingClip, getOutputSize, setExportBitrate } from './exportSettings';
+import { buildProject } from '../../test/support/factories';
 
 const SOURCE_4K = { width: 3840, height: 2160 };
 const SOURCE_1080P = { width: 1080, height: 1920 };

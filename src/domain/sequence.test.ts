@@ -1,7 +1,7 @@
-import { buildProject } from '../../test/support/factories';
 import { getCoverFrame } from './cover';
 import { updateTransition } from './edits';
 import { findClipAtTime, getSequence, isRenderable } from './sequence';
+import { buildProject } from '../../test/support/factories';
 
 function addFlow(project, clipIndex) {
     return updateTransition(project, project.clips[clipIndex].id, { mode: 'flow' });

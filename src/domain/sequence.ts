@@ -8,9 +8,9 @@ import {
     toMilliseconds,
     type TransitionSettings,
 } from '@mosh-engine';
-import { sumBy } from 'es-toolkit';
+import { keyBy, sumBy } from 'es-toolkit';
 
-import { getTransitionSettings } from './edits';
+import { toTransitionSettings } from './edits';
 import { getOutputSize } from './exportSettings';
 import { DURATION_LIMIT_MESSAGE, formatTimecode } from './format';
 import type { Size } from './geometry';
@@ -33,7 +33,10 @@ export interface Sequence {
 
 export function getSequence(project: Project, missingClipIds: readonly string[] = []): Sequence {
     const clips = project.clips.filter((clip) => !missingClipIds.includes(clip.id));
-    const transitions = clips.slice(1).map((clip) => getTransitionSettings(project, clip.id));
+    const transitionsByClipId = keyBy(project.transitions, ({ toClipId }) => toClipId);
+    const transitions = clips
+        .slice(1)
+        .map((clip) => toTransitionSettings(transitionsByClipId[clip.id]));
     const plan = planFrames({ clips, transitions });
     return {
         projectId: project.id,

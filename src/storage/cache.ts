@@ -13,7 +13,7 @@ export function getFrameStripDirectory(files: AppFileSystem): string {
     return `${files.cacheDirectory}/frame-strips`;
 }
 
-/** Directories that no import, recording or render uses while it runs. */
+/** Directories that hold only finished files, all of which can be made again. */
 function listClearableDirectories(files: AppFileSystem): string[] {
     return [getFinishedExportDirectory(files), getFrameStripDirectory(files)];
 }

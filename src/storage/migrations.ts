@@ -1,4 +1,4 @@
-export interface VersionedRecord {
+interface VersionedRecord {
     schemaVersion: number;
     [field: string]: unknown;
 }

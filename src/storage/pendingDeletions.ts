@@ -42,7 +42,7 @@ function discardPendingTakes(services: Services, { projectId, clipId }: Deletion
 }
 
 /** A deletion that fails stays pending. */
-function completeDeletion(services: Services, target: DeletionTarget): void {
+export function completeDeletion(services: Services, target: DeletionTarget): void {
     const { records, files } = services;
     attempt(() => {
         if (!isReferenced(records, target)) {
@@ -61,9 +61,8 @@ export function scheduleDeletion(records: RecordStore, target: DeletionTarget): 
 export function completeDeletions(services: Services, onlyProjectId?: string): void {
     for (const suffix of listKeySuffixes(services.records, KEY_PREFIX)) {
         const [projectId, clipId] = suffix.split('/');
-        if (projectId && projectId === (onlyProjectId ?? projectId)) {
-            completeDeletion(services, { projectId, clipId });
-        }
+        const isSelected = onlyProjectId === undefined || projectId === onlyProjectId;
+        if (projectId && isSelected) completeDeletion(services, { projectId, clipId });
     }
 }
 

@@ -2,10 +2,8 @@ import { sortBy } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 
-import type { Clip } from '@/domain/project';
 import type { AppFileSystem, RecordStore, Services } from '@/services/types';
 
-import { createClip } from './clipFiles';
 import { listKeySuffixes, readJsonRecord } from './jsonRecords';
 import { getClipDirectory, getSourcePath, toAbsolutePath } from './paths';
 import { readProject } from './projectRepository';
@@ -78,9 +76,11 @@ export function unregisterTake(records: RecordStore, take: PendingTake): void {
     records.deleteRecord(KEY_PREFIX + take.clipId);
 }
 
-/** Moves the take into its project, unless an earlier attempt did, and creates its clip. */
-export async function createTakeClip(services: Services, take: PendingTake): Promise<Clip> {
-    const { files } = services;
+/** Moves the take into its project, unless an earlier attempt did, and returns its sourcePath. */
+export async function moveTakeIntoProject(
+    files: AppFileSystem,
+    take: PendingTake,
+): Promise<string> {
     const { projectId, clipId, cachePath } = take;
     const recordedPath = getRecordedPath(files, take);
     const sourcePath = getSourcePath(projectId, clipId, cachePath);
@@ -88,7 +88,7 @@ export async function createTakeClip(services: Services, take: PendingTake): Pro
         files.createDirectory(toAbsolutePath(files, getClipDirectory(projectId, clipId)));
         await files.moveFile(recordedPath, toAbsolutePath(files, sourcePath));
     }
-    return createClip(services, { id: clipId, projectId, origin: 'camera', sourcePath });
+    return sourcePath;
 }
 
 export function discardTake({ records, files }: Services, take: PendingTake): void {

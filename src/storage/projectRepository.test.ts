@@ -1,9 +1,9 @@
 import { SCHEMA_VERSION } from '@/domain/project';
 
-import { createMemoryRecordStore } from '../../dev/memoryRecordStore';
-import version1Project from '../../test/fixtures/project-v1.json';
 import { migrateRecord, MIGRATIONS } from './migrations';
 import { loadProjects, writeProject } from './projectRepository';
+import { createMemoryRecordStore } from '../../dev/memoryRecordStore';
+import version1Project from '../../test/fixtures/project-v1.json';
 
 function createRecordsWithFixture() {
     const records = createMemoryRecordStore();

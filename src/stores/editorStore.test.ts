@@ -7,7 +7,11 @@ import {
     restartStores,
     startWithProject,
 } from '../../test/support/storedProjects';
-import { createTestServices, readJsonFile } from '../../test/support/testServices';
+import {
+    createTestServices,
+    readJsonFile,
+    writeCachedVideo,
+} from '../../test/support/testServices';
 
 const EDITS = {
     trim: (project) => updateClip(project, project.clips[1].id, { trimInMs: 500, trimOutMs: 2500 }),
@@ -48,6 +52,21 @@ it.each(Object.keys(EDITS))('redoes a %s', async (editName) => {
     editor.redoEdit(project.id);
 
     expect(await readContent()).toEqual(edited);
+});
+
+it('keeps a take that was added after the undone edit', async () => {
+    const { services, editor, takes, project, readContent } = await startEditing();
+    editor.editProject(project.id, EDITS.deletion);
+    await takes.saveTake(project.id, writeCachedVideo(services.files, {}, 'Camera').path);
+
+    editor.undoEdit(project.id);
+    editor.undoEdit(project.id);
+
+    expect((await readContent()).clips.map(({ origin }) => origin)).toEqual([
+        'gallery',
+        'gallery',
+        'camera',
+    ]);
 });
 
 it('discards the redo steps after a new edit', async () => {

@@ -1,9 +1,10 @@
-import { attemptAsync, isEqual, omit, pick } from 'es-toolkit';
+import { MAX_CLIP_COUNT } from '@mosh-engine';
+import { attemptAsync, isEqual, mapValues, omit, pick } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand';
 
 import { MAX_UNDO_STEPS } from '@/constants/limits';
-import { updateClip } from '@/domain/edits';
-import { markEdited, type Project } from '@/domain/project';
+import { appendClip, checkClipLimit, updateClip } from '@/domain/edits';
+import { type Clip, markEdited, type Project } from '@/domain/project';
 import type { Services } from '@/services/types';
 import { hasCurrentImages, writeClipImages } from '@/storage/clipFiles';
 import { toAbsolutePath } from '@/storage/paths';
@@ -28,6 +29,8 @@ interface EditorState {
 export interface EditorStore extends StoreApi<EditorState> {
     /** Saves the edit. A change to clips or transitions becomes one undo step. */
     editProject: (projectId: string, edit: ProjectUpdate) => void;
+    /** Appends `clip` to its project. No undo step removes it, since a take has no other copy. */
+    addClip: (clip: Clip) => void;
     undoEdit: (projectId: string) => void;
     redoEdit: (projectId: string) => void;
     /** Brings thumbnails and last frames up to date with the trims. Never rejects. */
@@ -85,6 +88,18 @@ export function createEditorStore(services: Services, projects: ProjectsStore): 
         commitEdit(editedProject, isUndoable ? { undoStack, redoStack: [] } : history);
     }
 
+    function addClip(clip: Clip): void {
+        const project = projects.getProject(clip.projectId);
+        checkClipLimit(project);
+        // A snapshot that is at the clip limit cannot take the clip, so it is dropped.
+        const history = mapValues(getHistory(project.id), (stack) =>
+            stack
+                .filter(({ clips }) => clips.length < MAX_CLIP_COUNT)
+                .map((snapshot) => takeSnapshot(appendClip({ ...project, ...snapshot }, clip))),
+        );
+        commitEdit(appendClip(project, clip), history);
+    }
+
     function restoreSnapshot(projectId: string, from: keyof History, to: keyof History): void {
         const project = projects.getProject(projectId);
         const history = getHistory(projectId);
@@ -116,7 +131,7 @@ export function createEditorStore(services: Services, projects: ProjectsStore): 
         await projects.runLocked(projectId, () => {
             const project = projects.getState().projectsById[projectId];
             // An edit made while this task waited for the lock can still be undone.
-            if (!project || projectId in store.getState().histories) return;
+            if (!project || !isEqual(getHistory(projectId), EMPTY_HISTORY)) return;
             completeDeletions(services, projectId);
             deleteUnusedImages(files, project);
         });
@@ -125,6 +140,7 @@ export function createEditorStore(services: Services, projects: ProjectsStore): 
     return {
         ...store,
         editProject,
+        addClip,
         undoEdit: (projectId) => restoreSnapshot(projectId, 'undoStack', 'redoStack'),
         redoEdit: (projectId) => restoreSnapshot(projectId, 'redoStack', 'undoStack'),
         refreshImages,

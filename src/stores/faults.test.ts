@@ -3,6 +3,7 @@ import { attemptAsync, mapValues, range } from 'es-toolkit';
 import { removeClip } from '@/domain/edits';
 import { getSequence } from '@/domain/sequence';
 
+import { createStores } from './createStores';
 import {
     getStoredProject,
     listDocumentPaths,
@@ -12,7 +13,6 @@ import {
     storeProject,
 } from '../../test/support/storedProjects';
 import { createTestServices, writeCachedVideo } from '../../test/support/testServices';
-import { createStores } from './createStores';
 
 const ACTIONS = {
     import: ({ imports }, project, files) =>

@@ -2,7 +2,7 @@ import { attempt, omit } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
 import { createStore, type StoreApi } from 'zustand';
 
-import { appendClip, checkClipLimit } from '@/domain/edits';
+import { checkClipLimit } from '@/domain/edits';
 import type { PickedVideo, Services } from '@/services/types';
 import { createClip } from '@/storage/clipFiles';
 import { getSourcePath, toAbsolutePath } from '@/storage/paths';
@@ -47,7 +47,7 @@ export function createImportStore(
                 origin: 'gallery',
                 sourcePath,
             });
-            editor.editProject(projectId, (project) => appendClip(project, clip));
+            editor.addClip(clip);
         });
     }
 
@@ -58,7 +58,8 @@ export function createImportStore(
             try {
                 await projects.runLocked(projectId, () => importVideo(projectId, video));
             } catch (error) {
-                skippedVideos.push({ fileName: video.fileName, error });
+                const isProjectDeleted = !(projectId in projects.getState().projectsById);
+                if (!isProjectDeleted) skippedVideos.push({ fileName: video.fileName, error });
                 // The next start deletes a temporary copy that cannot be deleted now.
                 attempt(() => files.deleteFile(video.path));
             }

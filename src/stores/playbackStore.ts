@@ -3,6 +3,14 @@ import { createStore, type StoreApi } from 'zustand';
 
 const SCRUB_SEEK_INTERVAL_MS = 80;
 
+export interface VideoSource {
+    /** Changes whenever the player must load the file again. */
+    key: string;
+    uri: string;
+    /** Playback position of the file's first frame. */
+    offsetMs: number;
+}
+
 interface PlaybackState {
     /** Time in the sequence, or in the source while a single clip plays. */
     positionMs: number;

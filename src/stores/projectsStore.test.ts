@@ -51,6 +51,17 @@ it('keeps exactly the files of a duplicate after the original is deleted', async
     expect(listDocumentPaths(services)).toEqual(listReferencedPaths(copy));
 });
 
+it('deletes a project even if no record can be written', async () => {
+    const { services, projects, project } = await startWithProject(TWO_CLIPS);
+    services.records.setRecord = () => {
+        throw new Error('write failed');
+    };
+
+    await projects.deleteProject(project.id);
+
+    expect(listDocumentPaths(services)).toEqual([]);
+});
+
 it('leaves nothing of a duplicate that fills the disk', async () => {
     const { services, projects, project } = await startWithProject(TWO_CLIPS);
     services.files.setCapacity(400);

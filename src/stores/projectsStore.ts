@@ -1,4 +1,4 @@
-import { differenceBy, omit } from 'es-toolkit';
+import { attempt, differenceBy, omit } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
 import { createStore, type StoreApi } from 'zustand';
 
@@ -8,7 +8,7 @@ import { getUniqueName, getUntitledName } from '@/domain/projectName';
 import type { Services } from '@/services/types';
 import { copyDemoContent, DEMO_PROJECT_NAME } from '@/storage/demoProject';
 import {
-    completeDeletions,
+    completeDeletion,
     createProvisionalDirectory,
     scheduleDeletion,
 } from '@/storage/pendingDeletions';
@@ -108,10 +108,11 @@ export function createProjectsStore(services: Services, settings: SettingsStore)
     }
 
     async function deleteProject(projectId: string): Promise<void> {
-        scheduleDeletion(records, { projectId });
+        // On a full disk this write can fail, and deleting a project is how users free space.
+        attempt(() => scheduleDeletion(records, { projectId }));
         deleteProjectRecord(records, projectId);
         store.setState(({ projectsById }) => ({ projectsById: omit(projectsById, [projectId]) }));
-        await runLocked(projectId, () => completeDeletions(services, projectId));
+        await runLocked(projectId, () => completeDeletion(services, { projectId }));
     }
 
     return {

@@ -12,8 +12,8 @@ export interface App {
     services: Services;
     stores: Stores;
     wasExportInterrupted: boolean;
-    /** Resolves once the takes that the previous run did not save are in their projects. */
-    takeRecovery: Promise<void>;
+    /** Resolves with the number of takes that the previous run left and this one saved. */
+    takeRecovery: Promise<number>;
 }
 
 /** Loads the stored state and finishes what the previous run left undone. Call it once. */

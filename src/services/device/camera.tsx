@@ -1,3 +1,4 @@
+import { attempt } from 'es-toolkit';
 import { type CameraOrientation, CameraView } from 'expo-camera';
 import { Accelerometer } from 'expo-sensors';
 import {
@@ -68,7 +69,8 @@ export function Viewfinder({
             stopControllerRef.current = new AbortController();
             const { signal } = stopControllerRef.current;
             const path = await recordUntilAborted(cameraRef.current, limits, signal);
-            if (rotationDeg !== 0) rotateVideoTrack(path, rotationDeg);
+            // A take that cannot be rotated is still kept.
+            if (rotationDeg !== 0) attempt(() => rotateVideoTrack(path, rotationDeg));
             return path;
         },
         stopRecording: (): void => stopControllerRef.current?.abort(),
