@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-import { showErrorToast } from './reportErrors';
+import { showErrorToast } from '@/utils/reportErrors';
 
 export interface AsyncAction<Arguments extends unknown[]> {
     /** Does nothing while the action is running, so a double tap runs it once. */

@@ -1,7 +1,7 @@
 import type { Clip } from '@/domain/project';
+import type { VideoSource } from '@/stores/playbackStore';
 
 import { useMediaUri } from './useMediaUri';
-import type { VideoSource } from './usePreview';
 
 export function useClipSource(clip: Clip): VideoSource {
     return { key: clip.sourcePath, uri: useMediaUri(clip.sourcePath), offsetMs: 0 };

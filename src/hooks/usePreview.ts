@@ -11,17 +11,10 @@ import { useEffect, useState } from 'react';
 
 import { createRenderRequest, isRenderable, type Sequence } from '@/domain/sequence';
 import type { Services } from '@/services/types';
+import type { VideoSource } from '@/stores/playbackStore';
 
 import { useServices, useStores } from './useApp';
 import { useStableValue } from './useStableValue';
-
-export interface VideoSource {
-    /** Changes whenever the player must load the file again. */
-    key: string;
-    uri: string;
-    /** Playback position of the file's first frame. */
-    offsetMs: number;
-}
 
 interface PreviewJob {
     request: RenderRequest;
@@ -35,23 +28,26 @@ export interface PreviewFile {
     source: VideoSource;
 }
 
-interface PreviewStatus {
+interface RenderOutcome {
     /** The latest event of the render that the current sequence needs. */
     event: RenderEvent;
+    /** Index into the rendered clips of the one that was processed last. */
+    clipIndex: number;
     /** Null until `event` is done. */
     file: PreviewFile | null;
 }
 
-export interface Preview extends PreviewStatus {
+export interface Preview extends RenderOutcome {
     retry: () => void;
 }
 
-const INITIAL_STATUS: PreviewStatus = {
+const INITIAL_OUTCOME: RenderOutcome = {
     event: { type: 'progress', value: 0, state: 'preparing', clipIndex: 0 },
+    clipIndex: 0,
     file: null,
 };
 
-function describeFile({ files }: Services, job: PreviewJob, path: string): PreviewFile {
+function createPreviewFile({ files }: Services, job: PreviewJob, path: string): PreviewFile {
     const firstFrame = findPrecedingKeyframe(planFrames(job.request), job.frameRange?.start ?? 0);
     const source = {
         key: `${path}@${files.getFileInfo(path)?.modifiedAtMs}`,
@@ -79,7 +75,7 @@ export function usePreview(
     const { editor } = useStores();
     const shouldRender = useIsFocused() && isEnabled && isRenderable(sequence);
     const [attemptCount, setAttemptCount] = useState(0);
-    const [latest, setLatest] = useState<{ job: PreviewJob; status: PreviewStatus } | null>(null);
+    const [latest, setLatest] = useState<{ job: PreviewJob; outcome: RenderOutcome } | null>(null);
     const request = createRenderRequest(sequence, services.files.documentDirectory, {
         previewOnly: true,
     });
@@ -88,9 +84,12 @@ export function usePreview(
     useEffect(() => {
         if (!shouldRender) return;
         const controller = new AbortController();
+        let clipIndex = 0;
         void runJob(services, job, controller.signal, (event) => {
-            const file = event.type === 'done' ? describeFile(services, job, event.path) : null;
-            setLatest({ job, status: { event, file } });
+            if (event.type === 'progress') clipIndex = event.clipIndex;
+            const file =
+                event.type === 'done' ? createPreviewFile(services, job, event.path) : null;
+            setLatest({ job, outcome: { event, clipIndex, file } });
             // If a source has gone missing, the sequence changes and renders without it.
             if (event.type === 'error') editor.checkSources(job.request.projectId);
         });
@@ -98,7 +97,7 @@ export function usePreview(
     }, [editor, job, services, shouldRender]);
 
     return {
-        ...(latest?.job === job ? latest.status : INITIAL_STATUS),
+        ...(latest?.job === job ? latest.outcome : INITIAL_OUTCOME),
         retry: () => setAttemptCount(attemptCount + 1),
     };
 }

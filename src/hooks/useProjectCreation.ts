@@ -1,8 +1,9 @@
 import { useFocusEffect, useNavigation } from 'expo-router';
 import { useCallback, useRef } from 'react';
 
-import { openEditor } from './navigation';
-import { reportErrors } from './reportErrors';
+import { openEditor } from '@/utils/navigation';
+import { reportErrors } from '@/utils/reportErrors';
+
 import { useStores } from './useApp';
 import { type AsyncAction, useAsyncAction } from './useAsyncAction';
 

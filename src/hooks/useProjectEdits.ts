@@ -2,8 +2,8 @@ import { toast } from 'sonner-native';
 
 import { removeClip } from '@/domain/edits';
 import type { ProjectUpdate } from '@/stores/projectsStore';
+import { reportErrors } from '@/utils/reportErrors';
 
-import { reportErrors } from './reportErrors';
 import { useStores } from './useApp';
 
 const FAILURE_TITLE = 'Your change wasn’t saved';

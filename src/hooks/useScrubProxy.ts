@@ -1,8 +1,10 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 
+import type { VideoSource } from '@/stores/playbackStore';
+
 import { useServices } from './useApp';
-import type { PreviewFile, VideoSource } from './usePreview';
+import type { PreviewFile } from './usePreview';
 
 /** Time without an edit after which the engine counts as idle. */
 const IDLE_DELAY_MS = 1500;

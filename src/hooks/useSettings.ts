@@ -1,8 +1,8 @@
 import { useStore } from 'zustand';
 
 import type { Settings } from '@/domain/settings';
+import { reportErrors } from '@/utils/reportErrors';
 
-import { reportErrors } from './reportErrors';
 import { useStores } from './useApp';
 
 export function useSettings(): [Settings, (changes: Partial<Settings>) => void] {

@@ -8,8 +8,8 @@ import { formatDuration } from '@/domain/format';
 import { describeReachedLimit, getRecordingLimits } from '@/domain/recordingLimits';
 import type { CameraRecorder } from '@/services/cameraTypes';
 import { playHaptic } from '@/services/haptics';
+import { reportErrors, showErrorToast } from '@/utils/reportErrors';
 
-import { showErrorToast } from './reportErrors';
 import { useServices, useStores } from './useApp';
 
 export const DOUBLE_TAP_INTERVAL_MS = 300;
@@ -100,8 +100,12 @@ export function useTakeRecorder(
 
     function startRecording(): void {
         const reachedLimit = describeCurrentLimit();
-        if (reachedLimit) toast.error('Can’t record', { description: reachedLimit });
-        else if (cameraRef.current) void recordTake(cameraRef.current);
+        if (reachedLimit) {
+            toast.error('Can’t record', { description: reachedLimit });
+            return;
+        }
+        const hasBegun = reportErrors('Can’t record', () => takes.beginTake(projectId));
+        if (hasBegun && cameraRef.current) void recordTake(cameraRef.current);
     }
 
     function stopRecording(): void {

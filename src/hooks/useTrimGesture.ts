@@ -8,11 +8,11 @@ import type { TrimEditor } from './useTrimEditor';
 
 /** Returns a horizontal drag that moves `target` on the UI thread. */
 export function useTrimGesture(
-    editor: TrimEditor,
+    trimEditor: TrimEditor,
     target: TrimTarget,
     msPerPoint: number,
 ): PanGesture {
-    const { durationMs, trim, sharedTrim, dragTrim, saveTrim } = editor;
+    const { durationMs, trim, sharedTrim, dragTrim, saveTrim } = trimEditor;
     const dragStart = useSharedValue({ trim, x: 0 });
 
     return Gesture.Pan()

@@ -21,7 +21,7 @@ export interface VideoImport {
     dismissDenial: () => void;
 }
 
-function nameVideos([firstVideo, ...otherVideos]: SkippedVideo[]): string {
+function formatVideoNames([firstVideo, ...otherVideos]: SkippedVideo[]): string {
     const name = `“${firstVideo?.fileName}”`;
     return otherVideos.length === 0 ? name : `${name} and ${otherVideos.length} more`;
 }
@@ -31,12 +31,15 @@ function reportSkippedVideos(videos: SkippedVideo[]): void {
     const groups = Object.entries(groupBy(videos, (video) => describeError(video.error)));
     const hasOneCause = groups.length === 1;
     const lines = groups.map(([cause, group]) =>
-        hasOneCause ? cause : `${nameVideos(group)}: ${cause}`,
+        hasOneCause ? cause : `${formatVideoNames(group)}: ${cause}`,
     );
-    toast.error(hasOneCause ? `Skipped ${nameVideos(videos)}` : `Skipped ${videos.length} files`, {
-        description: lines.join('\n'),
-        duration: SKIPPED_TOAST_DURATION_MS,
-    });
+    toast.error(
+        hasOneCause ? `Skipped ${formatVideoNames(videos)}` : `Skipped ${videos.length} files`,
+        {
+            description: lines.join('\n'),
+            duration: SKIPPED_TOAST_DURATION_MS,
+        },
+    );
 }
 
 export function useVideoImport(project: Project): VideoImport {

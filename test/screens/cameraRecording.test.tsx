@@ -125,11 +125,34 @@ describe('a failed save', () => {
         expect(getClips()).toHaveLength(1);
     });
 
+    it('is retried on returning to the Editor', async () => {
+        const { services, getClips } = await renderCamera({});
+        failNextSave(services);
+        await recordTake();
+
+        await pressButton('Done');
+
+        expect(getClips()).toHaveLength(1);
+    });
+
+    it('is announced at the next start, even if no record could be written', async () => {
+        const { services } = await renderCamera({});
+        await startTake();
+        jest.spyOn(services.records, 'setRecord').mockImplementationOnce(() => {
+            throw new Error('write failed');
+        });
+        await pressButton('Stop recording');
+        screen.unmount();
+
+        await renderApp(services);
+
+        expect(screen.getByText('1 take recovered')).toBeOnTheScreen();
+    });
+
     it('is completed at the next start', async () => {
         const { services, getClips } = await renderCamera({});
         failNextSave(services);
         await recordTake();
-        await pressButton('Done');
         screen.unmount();
 
         await renderApp(services);

@@ -125,6 +125,15 @@ it('retries a failed preview', async () => {
     expect(getPlayer().playing).toBe(true);
 });
 
+it('names the clip whose source cannot be decoded', async () => {
+    const services = createTestServices();
+    services.engine.updateSettings({ previewErrorCode: 'SOURCE_UNREADABLE' });
+
+    await renderEditor(THREE_CLIPS, services);
+
+    expect(screen.getByText('Clip 3: The file is damaged or isn’t a video.')).toBeOnTheScreen();
+});
+
 it('marks a missing source and renders without it', async () => {
     const { services, project } = await renderEditor(THREE_CLIPS);
     const render = jest.spyOn(services.engine, 'render');

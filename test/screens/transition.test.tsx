@@ -1,8 +1,8 @@
 import { listKeyframes, planFrames } from '@mosh-engine';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { dragSlider, getPlayer, playTo } from '../support/controls';
-import { pressButton, renderEditor, selectOption } from '../support/renderApp';
+import { advanceTime, pressButton, renderEditor, selectOption } from '../support/renderApp';
 import { deleteSource, getStoredProject } from '../support/storedProjects';
 
 /** Opens the last transition of a project of 4 s clips. */
@@ -72,6 +72,27 @@ it('plays 2 s on either side of the join, in a file that starts at the preceding
 
     playTo(6);
     expect(getPlayer().playing).toBe(false);
+});
+
+it('ignores a time that the player reported before "Preview transition" moved it', async () => {
+    await renderTransition({ mode: 'flow', colourMode: 'returnPicture' });
+    playTo(6.5);
+    await pressButton('Preview transition');
+
+    playTo(6.54);
+
+    expect(getPlayer().playing).toBe(true);
+});
+
+it('adjusts a slider by one step for a screen reader', async () => {
+    const { getStoredTransitions } = await renderTransition({ mode: 'stutter' });
+
+    fireEvent(screen.getByLabelText('Repeated frames'), 'accessibilityAction', {
+        nativeEvent: { actionName: 'increment' },
+    });
+    await advanceTime();
+
+    expect(getStoredTransitions()[0].stutterFrames).toBe(5);
 });
 
 it('plays on past the return after a tap on the picture', async () => {

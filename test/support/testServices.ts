@@ -1,9 +1,9 @@
 import { MoshError } from '@mosh-engine';
 
+import { createTestCamera } from './testCamera';
 import { createFakeMoshEngine } from '../../dev/fakeMoshEngine';
 import { createMemoryFileSystem } from '../../dev/memoryFileSystem';
 import { createMemoryRecordStore } from '../../dev/memoryRecordStore';
-import { createTestCamera } from './testCamera';
 
 const DEFAULT_VIDEO_INFO = {
     durationMs: 4000,
@@ -14,7 +14,7 @@ const DEFAULT_VIDEO_INFO = {
     isHdr: false,
 };
 
-export function encodeJson(value) {
+function encodeJson(value) {
     return Buffer.from(JSON.stringify(value));
 }
 

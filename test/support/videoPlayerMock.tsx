@@ -1,4 +1,5 @@
 import { EventEmitter } from 'node:events';
+
 import { useEffect, useEffectEvent, useState } from 'react';
 import { View } from 'react-native';
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { EmptyState, IconTile } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { openProjects } from '@/hooks/navigation';
+import { openProjects } from '@/utils/navigation';
 
 export function NotFoundScreen(): ReactElement {
     return (

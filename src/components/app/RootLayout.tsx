@@ -1,21 +1,21 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { BricolageGrotesque_700Bold } from '@expo-google-fonts/bricolage-grotesque/700Bold';
 import { Geist_400Regular } from '@expo-google-fonts/geist/400Regular';
 import { Geist_600SemiBold } from '@expo-google-fonts/geist/600SemiBold';
 import { GeistMono_500Medium } from '@expo-google-fonts/geist-mono/500Medium';
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { toast } from 'sonner-native';
 import { useStore } from 'zustand';
 
 import { ToastHost } from '@/components/ui/ToastHost';
 import { COLORS, FONTS, tw } from '@/constants/theme';
 import { useApp } from '@/hooks/useApp';
 import { useIsInForeground } from '@/hooks/useIsInForeground';
+import { useRecoveryToasts } from '@/hooks/useRecoveryToasts';
 
 const FONT_ASSETS = {
     [FONTS.heading]: BricolageGrotesque_700Bold,
@@ -30,12 +30,14 @@ const NAVIGATION_THEME = {
     colors: { ...DarkTheme.colors, background: COLORS.background },
 };
 
+/** For screens whose playhead or trim handle starts at the left edge. */
+const NO_BACK_SWIPE = { gestureEnabled: false };
 const FULL_SCREEN_TASK = { animation: 'slide_from_bottom', gestureEnabled: false } as const;
 
 void SplashScreen.preventAutoHideAsync();
 
 export function RootLayout(): ReactElement | null {
-    const { services, stores, wasExportInterrupted } = useApp();
+    const { services, stores } = useApp();
     const introSeen = useStore(stores.settings, (settings) => settings.introSeen);
     const isInForeground = useIsInForeground();
     const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
@@ -48,14 +50,10 @@ export function RootLayout(): ReactElement | null {
     }, [isInForeground, services]);
 
     useEffect(() => {
-        if (!isReady) return;
-        SplashScreen.hide();
-        if (wasExportInterrupted) {
-            toast('Your last export didn’t finish', {
-                description: 'Your project is safe. Open it to export again.',
-            });
-        }
-    }, [isReady, wasExportInterrupted]);
+        if (isReady) SplashScreen.hide();
+    }, [isReady]);
+
+    useRecoveryToasts();
 
     if (!isReady) return null;
     return (
@@ -66,11 +64,11 @@ export function RootLayout(): ReactElement | null {
                 <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
                     <Stack.Protected guard={introSeen}>
                         <Stack.Screen name="index" />
-                        <Stack.Screen name="project/[projectId]/index" />
+                        <Stack.Screen name="project/[projectId]/index" options={NO_BACK_SWIPE} />
                         <Stack.Screen name="project/[projectId]/transition/[clipId]" />
                         <Stack.Screen
                             name="project/[projectId]/clip/[clipId]"
-                            options={{ gestureEnabled: false }}
+                            options={NO_BACK_SWIPE}
                         />
                         <Stack.Screen
                             name="project/[projectId]/export"

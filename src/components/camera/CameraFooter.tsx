@@ -52,7 +52,7 @@ export function CameraFooter({
                     </View>
                 ))}
                 <AppText
-                    aria-live="polite"
+                    accessibilityLiveRegion="polite"
                     variant="small"
                     color="textMuted"
                     style={tw`ml-1.5 flex-1`}>

@@ -6,8 +6,8 @@ import { Button } from '@/components/ui/Button';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { tw } from '@/constants/theme';
 import type { Settings } from '@/domain/settings';
-import { goBack } from '@/hooks/navigation';
 import type { RecorderStatus } from '@/hooks/useTakeRecorder';
+import { goBack } from '@/utils/navigation';
 
 import { RecordingTimer } from './RecordingTimer';
 
@@ -23,7 +23,7 @@ function StatusPill({ text }: { text: string }): ReactElement {
     return (
         <View
             style={tw`mx-3 mt-4 min-h-9 justify-center self-center rounded-full bg-background/80 px-3.5 py-1`}>
-            <AppText aria-live="polite" variant="smallStrong" style={tw`text-center`}>
+            <AppText accessibilityLiveRegion="polite" variant="smallStrong" style={tw`text-center`}>
                 {text}
             </AppText>
         </View>

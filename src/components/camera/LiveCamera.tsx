@@ -1,4 +1,3 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 
@@ -11,6 +10,7 @@ import { ASPECTS } from '@/domain/exportSettings';
 import type { Project } from '@/domain/project';
 import { useServices } from '@/hooks/useApp';
 import { useGuideClip } from '@/hooks/useGuideClip';
+import { useScreenAwake } from '@/hooks/useScreenAwake';
 import { useSettings } from '@/hooks/useSettings';
 import { useTakeInterruptions } from '@/hooks/useTakeInterruptions';
 import { isTakeInProgress, useTakeRecorder } from '@/hooks/useTakeRecorder';
@@ -48,7 +48,7 @@ export function LiveCamera({ project, onUnavailable }: LiveCameraProps): ReactEl
     const cropRatio = getScreenCropRatio(exportRatio, rotationDeg);
     const guideMode = guideClip ? settings.guideMode : 'off';
 
-    useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+    useScreenAwake();
     useTakeInterruptions(recorder);
 
     // The viewfinder stays mounted until its take is saved.

@@ -5,8 +5,8 @@ import { PhotoAccessSheet } from '@/components/editor/PhotoAccessSheet';
 import { Button } from '@/components/ui/Button';
 import { tw } from '@/constants/theme';
 import type { Project } from '@/domain/project';
-import { goBack } from '@/hooks/navigation';
 import { useVideoImport } from '@/hooks/useVideoImport';
+import { goBack } from '@/utils/navigation';
 
 interface RecoveryActionsProps {
     project: Project;

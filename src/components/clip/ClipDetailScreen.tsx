@@ -11,9 +11,9 @@ import { tw } from '@/constants/theme';
 import { ASPECTS } from '@/domain/exportSettings';
 import { formatSize } from '@/domain/format';
 import { findClip } from '@/domain/project';
-import { goBack } from '@/hooks/navigation';
 import { useProjectEdits } from '@/hooks/useProjectEdits';
 import { useIsClipMissing } from '@/hooks/useSequence';
+import { goBack } from '@/utils/navigation';
 
 import { ClipTrimmer } from './ClipTrimmer';
 

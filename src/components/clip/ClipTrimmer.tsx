@@ -28,7 +28,7 @@ export function ClipTrimmer({
 }): ReactElement {
     const source = useClipSource(clip);
     const playback = usePlayback({ autoplay: false });
-    const editor = useTrimEditor(clip, playback);
+    const trimEditor = useTrimEditor(clip, playback);
     // Follows the saved trim, so the strip zooms after a drag and not under the finger.
     const window = getTrimWindow(clip, clip.durationMs);
     return (
@@ -38,19 +38,19 @@ export function ClipTrimmer({
                     source={source}
                     posterPath={clip.thumbnailPath}
                     playback={playback}
-                    range={getTrimRange(editor.trim)}
+                    range={getTrimRange(clip)}
                 />
                 <CropMask aspectRatio={cropAspectRatio} />
                 <PlayButton playback={playback} isOverPicture />
             </VideoStage>
             <View style={tw`px-4 pt-3`}>
-                <TrimReadout trim={editor.trim} />
-                <TrimSelector editor={editor} window={window}>
+                <TrimReadout trim={trimEditor.trim} />
+                <TrimSelector trimEditor={trimEditor} window={window}>
                     <FrameStrip clip={clip} window={window} />
                     <StripPlayhead playback={playback} window={window} />
                 </TrimSelector>
-                <FrameSteppers editor={editor} />
-                {clip.durationMs > MIN_TRIM_WINDOW_MS && <SourceOverview editor={editor} />}
+                <FrameSteppers trimEditor={trimEditor} />
+                {clip.durationMs > MIN_TRIM_WINDOW_MS && <SourceOverview trimEditor={trimEditor} />}
             </View>
         </>
     );

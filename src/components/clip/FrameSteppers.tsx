@@ -37,8 +37,8 @@ function Stepper({ name, canStepBack, canStepForward, onStep }: StepperProps): R
     );
 }
 
-export function FrameSteppers({ editor }: { editor: TrimEditor }): ReactElement {
-    const { trim, durationMs, isAtMinimum, stepEdge } = editor;
+export function FrameSteppers({ trimEditor }: { trimEditor: TrimEditor }): ReactElement {
+    const { trim, durationMs, isAtMinimum, stepEdge } = trimEditor;
     return (
         <View style={tw`my-1 flex-row items-center`}>
             <Stepper
@@ -48,7 +48,7 @@ export function FrameSteppers({ editor }: { editor: TrimEditor }): ReactElement 
                 onStep={(direction) => stepEdge('in', direction)}
             />
             <AppText
-                aria-live="polite"
+                accessibilityLiveRegion="polite"
                 variant="caption"
                 color={isAtMinimum ? 'text' : 'textMuted'}
                 style={tw`flex-1 px-1 text-center`}>

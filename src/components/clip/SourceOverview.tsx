@@ -16,11 +16,11 @@ const MARKER_RADIUS = 8;
 const ACCESSIBILITY_STEP_COUNT = 50;
 
 /** Shows where the selection lies in the whole source, and moves it there. */
-export function SourceOverview({ editor }: { editor: TrimEditor }): ReactElement {
-    const { trim, sharedTrim, durationMs, saveTrim } = editor;
+export function SourceOverview({ trimEditor }: { trimEditor: TrimEditor }): ReactElement {
+    const { trim, sharedTrim, durationMs, saveTrim } = trimEditor;
     const [{ width }, handleLayout] = useLayoutSize();
     const msPerPoint = durationMs / width;
-    const gesture = useTrimGesture(editor, 'selection', msPerPoint);
+    const gesture = useTrimGesture(trimEditor, 'selection', msPerPoint);
     const markerStyle = useAnimatedStyle(() => {
         const { trimInMs, trimOutMs } = sharedTrim.get();
         return {

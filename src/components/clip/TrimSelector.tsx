@@ -21,7 +21,7 @@ const HANDLE_WIDTH = 16;
 const TRACK_INSET = SCREEN_MARGIN + HANDLE_WIDTH;
 
 interface TrimHandleProps {
-    editor: TrimEditor;
+    trimEditor: TrimEditor;
     edge: TrimEdge;
     /** Position of the edge on the track. */
     x: SharedValue<number>;
@@ -29,16 +29,16 @@ interface TrimHandleProps {
 }
 
 /** Its touch target extends away from the selection, so the handles never overlap. */
-function TrimHandle({ editor, edge, x, msPerPoint }: TrimHandleProps): ReactElement {
-    const gesture = useTrimGesture(editor, edge, msPerPoint);
+function TrimHandle({ trimEditor, edge, x, msPerPoint }: TrimHandleProps): ReactElement {
+    const gesture = useTrimGesture(trimEditor, edge, msPerPoint);
     const positionStyle = useAnimatedStyle(() => ({ transform: [{ translateX: x.get() }] }));
     const isIn = edge === 'in';
-    const timeText = formatTimecode(isIn ? editor.trim.trimInMs : editor.trim.trimOutMs, 2);
+    const timeText = formatTimecode(isIn ? trimEditor.trim.trimInMs : trimEditor.trim.trimOutMs, 2);
     return (
         <GestureDetector gesture={gesture.withTestId(`trim-${edge}`)}>
             <Animated.View
                 {...getAdjustableProps(isIn ? 'In point' : 'Out point', timeText, (direction) =>
-                    editor.stepEdge(edge, direction),
+                    trimEditor.stepEdge(edge, direction),
                 )}
                 style={[
                     tw.style('absolute h-full w-11', isIn && 'items-end'),
@@ -58,21 +58,21 @@ function TrimHandle({ editor, edge, x, msPerPoint }: TrimHandleProps): ReactElem
 }
 
 interface TrimSelectorProps {
-    editor: TrimEditor;
+    trimEditor: TrimEditor;
     window: TimeRange;
     /** The frames of `window`. */
     children: ReactNode;
 }
 
 export function TrimSelector({
-    editor,
+    trimEditor,
     window: { startMs, endMs },
     children,
 }: TrimSelectorProps): ReactElement {
     const [{ width }, handleLayout] = useLayoutSize();
-    const { sharedTrim } = editor;
+    const { sharedTrim } = trimEditor;
     const msPerPoint = (endMs - startMs) / width;
-    const selectionGesture = useTrimGesture(editor, 'selection', msPerPoint);
+    const selectionGesture = useTrimGesture(trimEditor, 'selection', msPerPoint);
     const inX = useDerivedValue(() =>
         clamp((sharedTrim.get().trimInMs - startMs) / msPerPoint, 0, width),
     );
@@ -109,8 +109,8 @@ export function TrimSelector({
                     ]}
                 />
             </GestureDetector>
-            <TrimHandle editor={editor} edge="in" x={inX} msPerPoint={msPerPoint} />
-            <TrimHandle editor={editor} edge="out" x={outX} msPerPoint={msPerPoint} />
+            <TrimHandle trimEditor={trimEditor} edge="in" x={inX} msPerPoint={msPerPoint} />
+            <TrimHandle trimEditor={trimEditor} edge="out" x={outX} msPerPoint={msPerPoint} />
         </View>
     );
 }

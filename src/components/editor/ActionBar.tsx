@@ -6,8 +6,8 @@ import { Button } from '@/components/ui/Button';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
 import { tw } from '@/constants/theme';
-import { openCamera, openExport, openSettings } from '@/hooks/navigation';
 import { useIsCompact } from '@/hooks/useIsCompact';
+import { openCamera, openExport, openSettings } from '@/utils/navigation';
 
 function ToolButton({
     icon,

@@ -14,10 +14,10 @@ import { moveClip } from '@/domain/edits';
 import { formatDuration } from '@/domain/format';
 import type { Size } from '@/domain/geometry';
 import type { Clip } from '@/domain/project';
-import { openClipDetail } from '@/hooks/navigation';
 import { useProjectEdits } from '@/hooks/useProjectEdits';
 import { useIsClipMissing } from '@/hooks/useSequence';
 import type { SelectionStore } from '@/stores/selectionStore';
+import { openClipDetail } from '@/utils/navigation';
 
 export const DRAG_DELAY_MS = 250;
 

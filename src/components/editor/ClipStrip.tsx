@@ -44,7 +44,7 @@ export function ClipStrip({ project, selection, isImporting }: ClipStripProps): 
         if (!isSaved) setFailedMoveCount((count) => count + 1);
     }
 
-    function revealAddedCard(width: number): void {
+    function scrollToAddedCard(width: number): void {
         if (width === 0) return;
         if (width > contentWidth.current) scrollRef.current?.scrollToEnd();
         contentWidth.current = width;
@@ -55,9 +55,9 @@ export function ClipStrip({ project, selection, isImporting }: ClipStripProps): 
             ref={scrollRef}
             horizontal
             showsHorizontalScrollIndicator={false}
-            onContentSizeChange={revealAddedCard}
-            style={tw`-mt-2 shrink-0 grow-0`}
-            contentContainerStyle={[tw`px-4 py-2`, { gap: CARD_GAP }]}>
+            onContentSizeChange={scrollToAddedCard}
+            style={tw`-mt-1.5 shrink-0 grow-0`}
+            contentContainerStyle={[tw`px-4 py-1.5`, { gap: CARD_GAP }]}>
             <View
                 style={{
                     width: project.clips.length * (CARD_WIDTH + CARD_GAP) - CARD_GAP,

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -6,6 +7,7 @@ import { PlayButton } from '@/components/player/PlayButton';
 import { Scrubber } from '@/components/player/Scrubber';
 import { VideoStage } from '@/components/player/VideoStage';
 import { VideoSurface } from '@/components/player/VideoSurface';
+import { MediaImage } from '@/components/ui/MediaImage';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { tw } from '@/constants/theme';
 import { ASPECTS } from '@/domain/exportSettings';
@@ -51,11 +53,12 @@ export function EditorPlayer({
     const isSelectedClipMissing = useIsClipMissing(selectedClip);
     const clipSource = useClipSource(selectedClip);
     const clipPlayback = usePlayback({ autoplay: true });
+    // A source can be 4K, and the screen on top may need the same decoder.
+    const isSourceReleased = !useIsFocused() && mode === 'clip';
 
     const preview = usePreview(sequence, { isEnabled: mode === 'sequence' && !importProgress });
     const proxySource = useScrubProxy(preview.file);
     const sequencePlayback = usePlayback({ autoplay: true });
-    const isScrubbing = useStore(sequencePlayback, (state) => state.isScrubbing);
     useCoverUpdate(preview.file);
 
     useEffect(() => {
@@ -73,7 +76,8 @@ export function EditorPlayer({
             range: getTrimRange(selectedClip),
         },
         sequence: {
-            source: isScrubbing && proxySource ? proxySource : (preview.file?.source ?? null),
+            source: preview.file?.source ?? null,
+            scrubSource: proxySource,
             playback: sequencePlayback,
             range: getSequenceRange(sequence),
         },
@@ -100,9 +104,13 @@ export function EditorPlayer({
                         importProgress={importProgress}
                     />
                 }>
-                <VideoSurface {...surfaces[mode]} posterPath={selectedClip.thumbnailPath} />
+                {isSourceReleased ? (
+                    <MediaImage path={selectedClip.thumbnailPath} style={tw`flex-1`} />
+                ) : (
+                    <VideoSurface {...surfaces[mode]} posterPath={selectedClip.thumbnailPath} />
+                )}
             </VideoStage>
-            <View style={tw`z-10 -mb-2 mt-2 flex-row items-center pl-1.5 pr-4`}>
+            <View style={tw`mt-2 flex-row items-center pl-1.5 pr-4`}>
                 <PlayButton playback={playback} />
                 <PlaybackTime playback={playback} range={range} />
                 <SegmentedControl

@@ -1,5 +1,6 @@
 import { attemptAsync } from 'es-toolkit';
-import { type ReactElement, useEffect, useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { type ReactElement, useCallback, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { ProjectScreenProps } from '@/components/app/ProjectRoute';
@@ -17,7 +18,7 @@ import { EmptyEditor } from './EmptyEditor';
 import { PhotoAccessSheet } from './PhotoAccessSheet';
 
 export function EditorScreen({ project }: ProjectScreenProps): ReactElement {
-    const { editor, imports } = useStores();
+    const { editor, imports, takes } = useStores();
     const sequence = useSequence(project);
     const videoImport = useVideoImport(project);
     const importProgress = useStore(imports, (state) => state[project.id]);
@@ -30,6 +31,9 @@ export function EditorScreen({ project }: ProjectScreenProps): ReactElement {
         void editor.refreshImages(project.id);
         return () => void attemptAsync(() => editor.closeProject(project.id));
     }, [editor, project.id]);
+
+    // Retries a take that the Camera could not save.
+    useFocusEffect(useCallback(() => void takes.savePendingTakes(), [takes]));
 
     return (
         <Screen>

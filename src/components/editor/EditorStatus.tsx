@@ -65,7 +65,8 @@ export function EditorStatus({
             />
         );
     }
-    if (mode === 'sequence' && !preview.file) return <PreviewStatus preview={preview} />;
+    if (mode === 'sequence' && !preview.file)
+        return <PreviewStatus preview={preview} sequence={sequence} />;
     if (mode === 'clip' && isLongUntrimmedClip(selectedClip)) {
         return <Hint icon="film-outline" text="Tap a card to trim it" />;
     }

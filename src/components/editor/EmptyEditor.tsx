@@ -6,9 +6,9 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { tw } from '@/constants/theme';
-import { openCamera } from '@/hooks/navigation';
 import type { VideoImport } from '@/hooks/useVideoImport';
 import type { ImportProgress } from '@/stores/importStore';
+import { openCamera } from '@/utils/navigation';
 
 import { describeImportProgress } from './importProgress';
 

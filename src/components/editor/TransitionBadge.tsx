@@ -8,7 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { MOTION_DURATION_MS, tw } from '@/constants/theme';
 import type { Clip } from '@/domain/project';
-import { openTransition } from '@/hooks/navigation';
+import { openTransition } from '@/utils/navigation';
 
 const BADGE_WIDTH = 50;
 

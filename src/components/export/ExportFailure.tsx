@@ -7,13 +7,14 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState, IconTile } from '@/components/ui/EmptyState';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { tw } from '@/constants/theme';
-import { ERROR_DESCRIPTIONS } from '@/domain/errors';
+import { describeRenderError } from '@/domain/errors';
 import { formatBytes } from '@/domain/format';
 import type { Sequence } from '@/domain/sequence';
 
 interface ExportFailureProps {
     sequence: Sequence;
     errorCode: MoshErrorCode;
+    clipIndex: number;
     onRetry: () => void;
     onChangeSettings: () => void;
 }
@@ -21,6 +22,7 @@ interface ExportFailureProps {
 export function ExportFailure({
     sequence,
     errorCode,
+    clipIndex,
     onRetry,
     onChangeSettings,
 }: ExportFailureProps): ReactElement {
@@ -42,7 +44,7 @@ export function ExportFailure({
                 message={
                     isStorageFull
                         ? `This render needs ${requiredSize} free. Free up some space, or pick a lower quality.`
-                        : ERROR_DESCRIPTIONS[errorCode]
+                        : describeRenderError(errorCode, sequence.clips[clipIndex])
                 }>
                 <View style={tw`rounded-lg bg-surface px-3 py-1.5`}>
                     <AppText selectable variant="monoCaption" color="textMuted">

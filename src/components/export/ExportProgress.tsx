@@ -1,4 +1,3 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import { useNavigation } from 'expo-router';
 import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
 import { type ReactElement, useState } from 'react';
@@ -14,6 +13,7 @@ import type { ExportJob } from '@/domain/exportJob';
 import { getCoverPath, type Project } from '@/domain/project';
 import type { Sequence } from '@/domain/sequence';
 import { useIsInForeground } from '@/hooks/useIsInForeground';
+import { useScreenAwake } from '@/hooks/useScreenAwake';
 
 import { ProgressMask } from './ProgressMask';
 
@@ -50,7 +50,7 @@ export function ExportProgress({
     const percent = Math.floor(job.progress * 100);
     const step = isPaused ? 'Paused' : describeStep(job, sequence.clips.length);
 
-    useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+    useScreenAwake();
     usePreventRemove(true, ({ data }) => setBlockedAction(data.action));
 
     function leaveScreen(): void {

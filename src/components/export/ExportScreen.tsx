@@ -40,6 +40,7 @@ export function ExportScreen({ project }: ProjectScreenProps): ReactElement {
                 <ExportFailure
                     sequence={sequence}
                     errorCode={job.errorCode}
+                    clipIndex={job.clipIndex}
                     onRetry={startExport}
                     onChangeSettings={exporter.closeJob}
                 />

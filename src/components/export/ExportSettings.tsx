@@ -36,7 +36,7 @@ export function ExportSettings({ project, sequence, onRender }: ExportSettingsPr
                 contentContainerStyle={tw`grow gap-2 px-4`}>
                 <VideoStage
                     aspectRatio={ASPECTS[project.exportAspect].ratio}
-                    overlay={<PreviewStatus preview={preview} />}
+                    overlay={<PreviewStatus preview={preview} sequence={sequence} />}
                     style={tw`mx-0 mb-1 min-h-32 grow`}>
                     <VideoSurface
                         source={preview.file?.source ?? null}

@@ -5,7 +5,7 @@ import { EmptyState, IconTile } from '@/components/ui/EmptyState';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { tw } from '@/constants/theme';
 import { describeExcessDuration, type Sequence } from '@/domain/sequence';
-import { goBack } from '@/hooks/navigation';
+import { goBack } from '@/utils/navigation';
 
 export function NothingToExport({ sequence }: { sequence: Sequence }): ReactElement {
     return (

@@ -3,6 +3,7 @@ import { Canvas, Image, ImageShader, RoundedRect, useImage } from '@shopify/reac
 import { type ReactElement, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useDerivedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
 import { COLORS, MOTION_DURATION_MS, tw } from '@/constants/theme';
@@ -13,6 +14,8 @@ import type { ExportAspect } from '@/domain/project';
 import { IntroPanel, type PanelProps } from './IntroPanel';
 
 const ASPECT_INTERVAL_MS = 1500;
+const WORDMARK_HEIGHT = 44;
+const CAPTION_HEIGHT = 180;
 
 const NEXT_ASPECTS: Record<ExportAspect, ExportAspect> = {
     portrait: 'square',
@@ -24,7 +27,9 @@ const NEXT_ASPECTS: Record<ExportAspect, ExportAspect> = {
 function CropArtwork({ size, aspectRatio }: { size: Size; aspectRatio: number }): ReactElement {
     const image = useImage(moshedImage);
     const imageRect = { x: 0, y: 0, ...size };
-    const squareEdge = Math.min(size.width * 0.66, size.height * 0.38);
+    const top = useSafeAreaInsets().top + WORDMARK_HEIGHT;
+    const freeHeight = size.height - top - CAPTION_HEIGHT;
+    const squareEdge = Math.min(size.width * 0.66, freeHeight * 0.72);
     const scale = useDerivedValue(() =>
         withTiming(Math.sqrt(aspectRatio), { duration: MOTION_DURATION_MS }),
     );
@@ -33,7 +38,7 @@ function CropArtwork({ size, aspectRatio }: { size: Size; aspectRatio: number })
         const height = squareEdge / scale.get();
         const rect = {
             x: (size.width - width) / 2,
-            y: size.height * 0.42 - height / 2,
+            y: top + (freeHeight - height) / 2,
             width,
             height,
         };

@@ -8,13 +8,13 @@ import type { Size } from '@/domain/geometry';
 
 /** Darkens the artwork behind the wordmark and the text. The suffixes are hex alpha values. */
 const SCRIM_COLORS = [
-    `${COLORS.background}A6`,
+    `${COLORS.background}D9`,
     `${COLORS.background}00`,
     `${COLORS.background}00`,
     `${COLORS.background}C0`,
     COLORS.background,
 ] as const;
-const SCRIM_LOCATIONS = [0, 0.24, 0.48, 0.76, 0.9] as const;
+const SCRIM_LOCATIONS = [0, 0.28, 0.48, 0.76, 0.9] as const;
 
 export interface PanelProps {
     size: Size;

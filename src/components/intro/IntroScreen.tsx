@@ -8,10 +8,10 @@ import { Button } from '@/components/ui/Button';
 import { Logo } from '@/components/ui/Logo';
 import { useBottomInset } from '@/components/ui/Screen';
 import { tw } from '@/constants/theme';
-import { openEditor, openProjects } from '@/hooks/navigation';
 import { useStores } from '@/hooks/useApp';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useSettings } from '@/hooks/useSettings';
+import { openEditor, openProjects } from '@/utils/navigation';
 
 import { IntroPager } from './IntroPager';
 

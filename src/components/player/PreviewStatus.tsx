@@ -1,17 +1,20 @@
 import type { ReactElement } from 'react';
 
-import { ERROR_DESCRIPTIONS } from '@/domain/errors';
+import { describeRenderError } from '@/domain/errors';
+import type { Sequence } from '@/domain/sequence';
 import type { Preview } from '@/hooks/usePreview';
 
 import { StageMessage } from './StageMessage';
 import { StageProgress } from './StageProgress';
 
-/** The progress or failure of a preview render, as a VideoStage overlay. */
-export function PreviewStatus({
-    preview: { event, retry },
-}: {
+interface PreviewStatusProps {
     preview: Preview;
-}): ReactElement | null {
+    sequence: Sequence;
+}
+
+/** The progress or failure of a preview render, as a VideoStage overlay. */
+export function PreviewStatus({ preview, sequence }: PreviewStatusProps): ReactElement | null {
+    const { event, clipIndex, retry } = preview;
     switch (event.type) {
         case 'progress':
             return (
@@ -25,7 +28,7 @@ export function PreviewStatus({
                 <StageMessage
                     icon="alert-circle-outline"
                     title="The preview failed"
-                    message={ERROR_DESCRIPTIONS[event.code]}
+                    message={describeRenderError(event.code, sequence.clips[clipIndex])}
                     errorCode={event.code}
                     action={{ label: 'Try again', onPress: retry }}
                 />

@@ -66,7 +66,7 @@ export function Scrubber({
             <View
                 {...getAdjustableProps('Playback position', elapsedText, stepPosition)}
                 onLayout={handleLayout}
-                style={tw`mx-4 h-11 justify-center`}>
+                style={tw`z-10 mx-4 h-11 justify-center`}>
                 {children}
                 <Animated.View
                     style={[

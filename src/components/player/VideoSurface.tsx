@@ -2,13 +2,13 @@ import { compact, uniqBy } from 'es-toolkit';
 import { useIsFocused } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { MediaImage } from '@/components/ui/MediaImage';
 import { tw } from '@/constants/theme';
 import type { TimeRange } from '@/domain/trim';
 import { useIsInForeground } from '@/hooks/useIsInForeground';
-import type { VideoSource } from '@/hooks/usePreview';
-import type { PlaybackStore } from '@/stores/playbackStore';
+import type { PlaybackStore, VideoSource } from '@/stores/playbackStore';
 
 import { StageMessage } from './StageMessage';
 import { VideoLayer } from './VideoLayer';
@@ -16,6 +16,8 @@ import { VideoLayer } from './VideoLayer';
 interface VideoSurfaceProps {
     /** Null holds the last picture. */
     source: VideoSource | null;
+    /** Stays loaded, and replaces `source` during a scrub. */
+    scrubSource?: VideoSource | null;
     /** A path from a record, shown until the first source has a picture. */
     posterPath: string | null;
     playback: PlaybackStore;
@@ -29,6 +31,7 @@ interface VideoSurfaceProps {
  */
 export function VideoSurface({
     source,
+    scrubSource,
     posterPath,
     playback,
     range,
@@ -38,9 +41,12 @@ export function VideoSurface({
     const [failedKey, setFailedKey] = useState<string | null>(null);
     const isFocused = useIsFocused();
     const isInForeground = useIsInForeground();
-    const layerSources = uniqBy(compact([source, shownSource]), ({ key }) => key).filter(
-        ({ key }) => key !== failedKey,
-    );
+    const isScrubbing = useStore(playback, (state) => state.isScrubbing);
+    const currentSource = isScrubbing && scrubSource ? scrubSource : source;
+    const layerSources = uniqBy(
+        compact([scrubSource, currentSource, shownSource]),
+        ({ key }) => key,
+    ).filter(({ key }) => key !== failedKey);
 
     function handleError(failedSource: VideoSource): void {
         setFailedKey(failedSource.key);
@@ -49,18 +55,34 @@ export function VideoSurface({
 
     return (
         <>
-            <View aria-hidden style={[tw`absolute inset-0`, { pointerEvents: 'none' }]}>
+            <View aria-hidden style={[tw`absolute inset-0 z-0`, { pointerEvents: 'none' }]}>
                 {layerSources.map((layerSource) => (
-                    <VideoLayer
+                    <View
                         key={layerSource.key}
-                        source={layerSource}
-                        playback={playback}
-                        range={range}
-                        isLooping={isLooping}
-                        isActive={layerSource.key === source?.key && isFocused && isInForeground}
-                        onFirstFrame={() => setShownSource(layerSource)}
-                        onError={() => handleError(layerSource)}
-                    />
+                        testID={
+                            layerSource.key === currentSource?.key &&
+                            layerSource.key === shownSource?.key
+                                ? 'current-layer'
+                                : undefined
+                        }
+                        style={tw.style(
+                            'absolute inset-0',
+                            layerSource.key === shownSource?.key && 'z-10',
+                        )}>
+                        <VideoLayer
+                            source={layerSource}
+                            playback={playback}
+                            range={range}
+                            isLooping={isLooping}
+                            isActive={
+                                layerSource.key === currentSource?.key &&
+                                isFocused &&
+                                isInForeground
+                            }
+                            onReady={() => setShownSource(layerSource)}
+                            onError={() => handleError(layerSource)}
+                        />
+                    </View>
                 ))}
                 {!shownSource && posterPath !== null && (
                     <MediaImage path={posterPath} style={tw`absolute inset-0`} />

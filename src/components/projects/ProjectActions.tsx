@@ -3,8 +3,8 @@ import { type ReactElement, useState } from 'react';
 import { Dialog } from '@/components/ui/Dialog';
 import { Sheet } from '@/components/ui/Sheet';
 import { markEdited, type Project } from '@/domain/project';
-import { reportErrors, showErrorToast } from '@/hooks/reportErrors';
 import { useStores } from '@/hooks/useApp';
+import { reportErrors, showErrorToast } from '@/utils/reportErrors';
 
 import { type ProjectAction, ProjectSheetContent } from './ProjectSheetContent';
 import { RenameDialog } from './RenameDialog';

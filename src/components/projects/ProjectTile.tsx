@@ -9,8 +9,8 @@ import { COLORS, tw } from '@/constants/theme';
 import { formatCount, formatEditTime, formatTimecode } from '@/domain/format';
 import type { Project, UnreadableProject } from '@/domain/project';
 import { getSequence } from '@/domain/sequence';
-import { openEditor } from '@/hooks/navigation';
 import { playHaptic } from '@/services/haptics';
+import { openEditor } from '@/utils/navigation';
 
 import { CoverFrame, ProjectCover } from './ProjectCover';
 

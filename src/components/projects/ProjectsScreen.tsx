@@ -9,10 +9,10 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Screen, useBottomInset } from '@/components/ui/Screen';
 import { tw } from '@/constants/theme';
 import type { Project } from '@/domain/project';
-import { openSettings } from '@/hooks/navigation';
 import { useStores } from '@/hooks/useApp';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useProjectCreation } from '@/hooks/useProjectCreation';
+import { openSettings } from '@/utils/navigation';
 
 import { NoProjects } from './NoProjects';
 import { ProjectActions } from './ProjectActions';

@@ -31,9 +31,10 @@ export function RenameDialog({
     return (
         <Dialog
             {...dialogProps}
+            hasTextInput
             title="Rename project"
             confirm={{ label: 'Save', onPress: saveName, isDisabled: !name.success }}
-            closesOnBackdropPress={text === currentName}
+            isDismissible={text === currentName}
             onShown={() => inputRef.current?.focus()}>
             <TextInput
                 ref={inputRef}
@@ -56,7 +57,11 @@ export function RenameDialog({
                 )}
             />
             <View style={tw`flex-row justify-between gap-3`}>
-                <AppText aria-live="polite" variant="small" color="danger" style={tw`flex-1`}>
+                <AppText
+                    accessibilityLiveRegion="polite"
+                    variant="small"
+                    color="danger"
+                    style={tw`flex-1`}>
                     {name.error?.issues[0]?.message}
                 </AppText>
                 <AppText variant="monoSmall" color="textMuted">

@@ -6,9 +6,9 @@ import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { tw } from '@/constants/theme';
 import { formatBytes } from '@/domain/format';
-import { reportErrors } from '@/hooks/reportErrors';
 import { useServices } from '@/hooks/useApp';
 import { clearCache, getCacheBytes } from '@/storage/cache';
+import { reportErrors } from '@/utils/reportErrors';
 
 export function CacheRow(): ReactElement {
     const services = useServices();

@@ -13,6 +13,11 @@ import { tw } from '@/constants/theme';
 
 type PackageLicence = (typeof licences)[number];
 
+/** Joins the lines of each paragraph, which licence files wrap wider than a phone. */
+function unwrapLines(text: string): string {
+    return text.replace(/(\S) *\n *(?=\S)/g, '$1 ');
+}
+
 interface LicenceRowProps {
     entry: PackageLicence;
     isExpanded: boolean;
@@ -41,7 +46,7 @@ function LicenceRow({ entry, isExpanded, onToggle }: LicenceRowProps): ReactElem
             {isExpanded && (
                 <Panel style={tw`mb-3 p-4`}>
                     <AppText selectable variant="small" color="textMuted">
-                        {entry.text}
+                        {unwrapLines(entry.text)}
                     </AppText>
                 </Panel>
             )}

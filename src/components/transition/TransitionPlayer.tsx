@@ -1,4 +1,4 @@
-import { toMilliseconds } from '@mosh-engine';
+import { toMilliseconds, type TransitionSettings } from '@mosh-engine';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -55,7 +55,7 @@ export function TransitionPlayer({
     const isPlaying = useStore(playback, (state) => state.isPlaying);
     // "Preview transition" limits playback to the join until the next edit or tap on the picture.
     const transition = useStableValue(join.clipPlan.transition);
-    const [previewedTransition, setPreviewedTransition] = useState<object | null>(null);
+    const [previewedTransition, setPreviewedTransition] = useState<TransitionSettings | null>(null);
     const rangeName: keyof TransitionRanges =
         previewedTransition === transition ? 'join' : 'effect';
     const startMs = toMilliseconds(ranges.effect.start);
@@ -73,7 +73,7 @@ export function TransitionPlayer({
         playback.setState({ isPlaying: true });
     }
 
-    function playOnOrPause(): void {
+    function toggleEffectPlayback(): void {
         setPreviewedTransition(null);
         playback.setState({ isPlaying: rangeName === 'join' || !isPlaying });
     }
@@ -91,13 +91,13 @@ export function TransitionPlayer({
                     />,
                     <SourceThumbnail key="to" path={join.toClip.thumbnailPath} label="Motion" />,
                 ]}
-                overlay={<PreviewStatus preview={preview} />}>
+                overlay={<PreviewStatus preview={preview} sequence={sequence} />}>
                 <Pressable
                     role="button"
                     aria-label={
                         isPlaying && rangeName === 'effect' ? 'Pause' : 'Play the whole transition'
                     }
-                    onPress={playOnOrPause}
+                    onPress={toggleEffectPlayback}
                     style={tw`flex-1`}
                 />
                 <VideoSurface
@@ -123,7 +123,7 @@ export function TransitionPlayer({
                 <TickBar plan={sequence.plan} clipPlan={join.clipPlan} frameRange={ranges.effect} />
             </Scrubber>
             <AppText
-                aria-live="polite"
+                accessibilityLiveRegion="polite"
                 variant="small"
                 color="textMuted"
                 style={tw`-mt-1.5 px-2 pb-2.5 text-center`}>

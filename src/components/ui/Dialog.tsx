@@ -1,11 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { tw } from '@/constants/theme';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Overlay } from './Overlay';
+
+/** A modal is a separate window on Android, where the app may get no keyboard events. */
+const KEYBOARD_HEIGHT_FRACTION = 0.44;
 
 interface DialogProps {
     isVisible: boolean;
@@ -15,7 +18,9 @@ interface DialogProps {
     closeLabel?: string;
     onClose: () => void;
     confirm?: { label: string; onPress: () => void; isDestructive?: boolean; isDisabled?: boolean };
-    closesOnBackdropPress?: boolean;
+    isDismissible?: boolean;
+    /** Centres the dialog in the part of the screen that a keyboard leaves free. */
+    hasTextInput?: boolean;
     onShown?: () => void;
     onHidden?: () => void;
 }
@@ -28,53 +33,48 @@ export function Dialog({
     closeLabel = 'Cancel',
     onClose,
     confirm,
-    closesOnBackdropPress,
+    isDismissible,
+    hasTextInput = false,
     onShown,
     onHidden,
 }: DialogProps): ReactElement {
+    const keyboardClearance = useWindowDimensions().height * KEYBOARD_HEIGHT_FRACTION;
     const buttonStyle = tw`grow px-4`;
     return (
         <Overlay
             useNativeDriver
             isVisible={isVisible}
             onClose={onClose}
-            closesOnBackdropPress={closesOnBackdropPress}
+            isDismissible={isDismissible}
             onModalShow={onShown}
             onHidden={onHidden}
             animationIn="fadeIn"
             animationOut="fadeOut"
-            style={tw`m-0`}>
-            <KeyboardAvoidingView
-                behavior="padding"
-                pointerEvents="box-none"
-                style={tw`flex-1 justify-center px-6`}>
-                <View
-                    onAccessibilityEscape={onClose}
-                    style={tw`gap-2 rounded-sheet bg-surface p-5`}>
-                    <AppText role="heading" variant="title" numberOfLines={3}>
-                        {title}
-                    </AppText>
-                    {message !== undefined && <AppText color="textMuted">{message}</AppText>}
-                    {children}
-                    <View style={tw`mt-3 flex-row flex-wrap-reverse gap-2`}>
+            style={[tw`mx-6 my-0`, hasTextInput && { marginBottom: keyboardClearance }]}>
+            <View onAccessibilityEscape={onClose} style={tw`gap-2 rounded-sheet bg-surface p-5`}>
+                <AppText role="heading" variant="title" numberOfLines={3}>
+                    {title}
+                </AppText>
+                {message !== undefined && <AppText color="textMuted">{message}</AppText>}
+                {children}
+                <View style={tw`mt-3 flex-row flex-wrap-reverse gap-2`}>
+                    <Button
+                        label={closeLabel}
+                        variant="secondary"
+                        onPress={onClose}
+                        style={buttonStyle}
+                    />
+                    {confirm && (
                         <Button
-                            label={closeLabel}
-                            variant="secondary"
-                            onPress={onClose}
+                            label={confirm.label}
+                            variant={confirm.isDestructive ? 'dangerFilled' : 'primary'}
+                            disabled={confirm.isDisabled}
+                            onPress={confirm.onPress}
                             style={buttonStyle}
                         />
-                        {confirm && (
-                            <Button
-                                label={confirm.label}
-                                variant={confirm.isDestructive ? 'dangerFilled' : 'primary'}
-                                disabled={confirm.isDisabled}
-                                onPress={confirm.onPress}
-                                style={buttonStyle}
-                            />
-                        )}
-                    </View>
+                    )}
                 </View>
-            </KeyboardAvoidingView>
+            </View>
         </Overlay>
     );
 }

@@ -26,10 +26,14 @@ export function OptionTiles<Value extends string>({
     renderIcon,
     isRaised = false,
 }: OptionTilesProps<Value>): ReactElement {
-    const paddingClass = useIsCompact() ? 'py-1.5' : 'py-2.5';
+    const isCompact = useIsCompact();
+    const paddingClass = isCompact ? 'py-1.5' : 'py-2.5';
     const backgroundClass = isRaised ? 'bg-surfaceRaised' : 'bg-surface';
     return (
-        <View role="radiogroup" aria-label={label} style={tw`flex-row gap-2`}>
+        <View
+            role="radiogroup"
+            aria-label={label}
+            style={tw.style('flex-row', isCompact ? 'gap-1' : 'gap-2')}>
             {options.map((option) => {
                 const isSelected = option.value === value;
                 const color = isSelected ? 'accent' : 'text';
@@ -40,14 +44,17 @@ export function OptionTiles<Value extends string>({
                         aria-checked={isSelected}
                         onPress={() => onChange(option.value)}
                         style={tw.style(
-                            'flex-1 items-center gap-1 rounded-panel border px-0.5',
+                            'flex-1 items-center gap-1 rounded-panel border',
                             paddingClass,
                             isSelected
                                 ? 'border-accent bg-accent/10'
                                 : ['border-transparent', backgroundClass],
                         )}>
                         {renderIcon(option.value, color)}
-                        <AppText variant="smallStrong" color={color} style={tw`text-center`}>
+                        <AppText
+                            variant={isCompact ? 'captionStrong' : 'smallStrong'}
+                            color={color}
+                            style={tw`text-center`}>
                             {option.label}
                         </AppText>
                     </Touchable>

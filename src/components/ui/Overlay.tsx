@@ -13,14 +13,14 @@ type OverlayProps = Partial<ModalProps> &
         /** Runs once the modal is gone. iOS presents another modal only from then on. */
         onHidden?: () => void;
         /** False while closing would discard typed text. */
-        closesOnBackdropPress?: boolean;
+        isDismissible?: boolean;
     };
 
 /** The modal under Sheet and Dialog. The backdrop and Android's Back button close it. */
 export function Overlay({
     onClose,
     onHidden = noop,
-    closesOnBackdropPress = true,
+    isDismissible = true,
     ...modalProps
 }: OverlayProps): ReactElement {
     const frame = useSafeAreaFrame();
@@ -44,11 +44,11 @@ export function Overlay({
                     role="button"
                     aria-label="Dismiss"
                     style={tw`flex-1 bg-background`}
-                    disabled={!closesOnBackdropPress}
+                    disabled={!isDismissible}
                     onPress={onClose}
                 />
             }
-            onBackButtonPress={onClose}
+            onBackButtonPress={isDismissible ? onClose : noop}
             {...hiddenProps}
             {...modalProps}
         />

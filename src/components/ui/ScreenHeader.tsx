@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { tw } from '@/constants/theme';
-import { goBack } from '@/hooks/navigation';
 import { useIsCompact } from '@/hooks/useIsCompact';
+import { goBack } from '@/utils/navigation';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';

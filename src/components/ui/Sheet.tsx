@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { tw } from '@/constants/theme';
 
@@ -27,7 +28,8 @@ export function Sheet({ isVisible, onClose, onHidden, children }: SheetProps): R
                 onAccessibilityEscape={onClose}
                 style={[tw`rounded-t-sheet bg-surface`, { paddingBottom }]}>
                 <View style={tw`my-2.5 h-1 w-10 self-center rounded-full bg-border`} />
-                {children}
+                {/* On Android a modal is outside the app's gesture root. */}
+                <GestureHandlerRootView style={tw`shrink`}>{children}</GestureHandlerRootView>
             </View>
         </Overlay>
     );

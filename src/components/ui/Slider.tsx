@@ -1,24 +1,37 @@
-import NativeSlider from '@react-native-community/slider';
 import type { ValueRange } from '@mosh-engine';
-import { type ReactElement, useRef } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import NativeSlider from '@react-native-community/slider';
+import { clamp } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { COLORS, tw } from '@/constants/theme';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+
+import { getAdjustableProps } from './adjustableProps';
+
+const THUMB_SIZE = 22;
+/** Horizontal movement after which a touch is a drag. A vertical one scrolls the screen instead. */
+const DRAG_THRESHOLD = 4;
 
 export interface SliderProps {
     /** Read by screen readers, like `valueText`. */
     label: string;
     valueText: string;
+    /** Must follow onDrag. */
     value: number;
     range: ValueRange;
     step: number;
-    /** Receives every value under the finger. */
     onDrag: (value: number) => void;
-    /** Runs once per drag, and once per screen-reader adjustment. */
+    /** Runs once per drag, tap or screen-reader adjustment. */
     onCommit: (value: number) => void;
     style?: StyleProp<ViewStyle>;
 }
 
+/**
+ * The wrapper takes the input, because the library's own touch target on Android is only as tall as
+ * its track, and VoiceOver cannot adjust it.
+ */
 export function Slider({
     label,
     valueText,
@@ -29,40 +42,49 @@ export function Slider({
     onCommit,
     style,
 }: SliderProps): ReactElement {
-    const isDragging = useRef(false);
+    const [{ width }, handleLayout] = useLayoutSize();
 
-    // The native slider reports single-precision floats.
     function roundToStep(rawValue: number): number {
-        return Math.round(rawValue / step) * step;
+        return clamp(Math.round(rawValue / step) * step, range.min, range.max);
     }
 
-    function handleChange(rawValue: number): void {
-        if (isDragging.current) onDrag(roundToStep(rawValue));
-        else onCommit(roundToStep(rawValue));
+    function getValueAt({ x }: { x: number }): number {
+        const fraction = (x - THUMB_SIZE / 2) / (width - THUMB_SIZE);
+        return roundToStep(range.min + fraction * (range.max - range.min));
     }
 
-    function handleRelease(rawValue: number): void {
-        isDragging.current = false;
-        onCommit(roundToStep(rawValue));
-    }
+    const drag = Gesture.Pan()
+        .withTestId(label)
+        .runOnJS(true)
+        .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+        .onUpdate((event) => onDrag(getValueAt(event)))
+        .onEnd((event) => onCommit(getValueAt(event)));
+    const tap = Gesture.Tap()
+        .runOnJS(true)
+        .maxDistance(2 * DRAG_THRESHOLD)
+        .onStart((event) => onCommit(getValueAt(event)));
 
     return (
-        <NativeSlider
-            tapToSeek
-            accessibilityLabel={label}
-            accessibilityValue={{ text: valueText }}
-            value={value}
-            minimumValue={range.min}
-            maximumValue={range.max}
-            step={step}
-            minimumTrackTintColor={COLORS.accent}
-            maximumTrackTintColor={COLORS.border}
-            thumbTintColor={COLORS.text}
-            thumbSize={22}
-            onSlidingStart={() => (isDragging.current = true)}
-            onValueChange={handleChange}
-            onSlidingComplete={handleRelease}
-            style={[tw`h-11`, style]}
-        />
+        <GestureDetector gesture={Gesture.Race(drag, tap)}>
+            <View
+                {...getAdjustableProps(label, valueText, (direction) =>
+                    onCommit(roundToStep(value + direction * step)),
+                )}
+                onLayout={handleLayout}
+                style={[tw`h-11 justify-center`, style]}>
+                <View aria-hidden style={{ pointerEvents: 'none' }}>
+                    <NativeSlider
+                        value={value}
+                        minimumValue={range.min}
+                        maximumValue={range.max}
+                        step={step}
+                        minimumTrackTintColor={COLORS.accent}
+                        maximumTrackTintColor={COLORS.border}
+                        thumbTintColor={COLORS.text}
+                        thumbSize={THUMB_SIZE}
+                    />
+                </View>
+            </View>
+        </GestureDetector>
     );
 }

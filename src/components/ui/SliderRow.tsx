@@ -21,7 +21,8 @@ export function SliderRow({
     ...sliderProps
 }: SliderRowProps): ReactElement {
     const [draggedValue, setDraggedValue] = useState<number | null>(null);
-    const valueText = formatValue(draggedValue ?? sliderProps.value);
+    const value = draggedValue ?? sliderProps.value;
+    const valueText = formatValue(value);
 
     function handleCommit(value: number): void {
         setDraggedValue(null);
@@ -36,6 +37,7 @@ export function SliderRow({
             </View>
             <Slider
                 {...sliderProps}
+                value={value}
                 valueText={valueText}
                 onDrag={setDraggedValue}
                 onCommit={handleCommit}

@@ -14,6 +14,8 @@ export function ToastHost(): ReactElement {
     return (
         <Toaster
             theme="dark"
+            // The full-window overlay hides the rest of the app from VoiceOver.
+            fullWindowOverlay={false}
             position="top-center"
             offset={useSafeAreaInsets().top + HEADER_CLEARANCE}
             duration={5000}
