@@ -22,6 +22,7 @@ export default defineConfig({
     projects: [
         { name: 'e2e', testDir: 'e2e', testMatch: 'e2e/*.spec.ts' },
         { name: 'screenshots', testDir: 'e2e/screenshots', use: { deviceScaleFactor: 2 } },
+        { name: 'timings', testDir: 'e2e/timings', timeout: 1_800_000 },
     ],
     webServer: {
         command: 'npm run dev',

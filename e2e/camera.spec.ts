@@ -1,13 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 
+import { getButton, openEmptyProject, selectAspect } from './support/actions';
 import { pickVideos } from './support/app';
-import {
-    getButton,
-    openCamera,
-    openEmptyProject,
-    recordTake,
-    selectAspect,
-} from './support/camera';
+import { openCamera, recordTake } from './support/camera';
 import { saveDownload } from './support/downloads';
 import { test } from './support/fixtures';
 import {

@@ -170,10 +170,10 @@ test('a long GOP is scrubbed on a smaller proxy, and played at full size', async
     await waitForPreview(page);
 
     await startDrag(page.getByRole('slider', { name: 'Playback position' }), 40);
-    await expect(getVideo(page).last()).not.toHaveJSProperty('videoWidth', 540, {
+    await expect(getVideo(page)).toHaveJSProperty('videoWidth', 360, {
         timeout: 90_000,
     });
 
     await page.mouse.up();
-    await expect(getVideo(page).last()).toHaveJSProperty('videoWidth', 540);
+    await expect(getVideo(page)).toHaveJSProperty('videoWidth', 540);
 });

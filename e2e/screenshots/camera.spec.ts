@@ -1,13 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
-import {
-    getButton,
-    openCamera,
-    openEmptyProject,
-    recordTake,
-    selectAspect,
-    startTake,
-} from '../support/camera';
+import { getButton, openEmptyProject, selectAspect } from '../support/actions';
+import { openCamera, recordTake, startTake } from '../support/camera';
 import { test } from '../support/fixtures';
 import { captureState } from '../support/screenshots';
 

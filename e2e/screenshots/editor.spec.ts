@@ -33,15 +33,13 @@ test('editor', async ({ page }) => {
 
     await getButton(page, /Aspect and quality/).click();
     await captureState(page, 'editor-format-sheet');
-    for (const aspect of ['Square 1:1', 'Landscape 16:9']) {
-        await getOption(page, aspect).click();
-        await getButton(page, 'Done').click();
-        await waitForPreview(page);
-        await captureState(page, `editor-${aspect.split(' ')[0].toLowerCase()}`);
-        await getButton(page, /Aspect and quality/).click();
-    }
-    await getOption(page, 'Portrait 9:16').click();
     await getButton(page, 'Done').click();
+    for (const aspect of ['Square', 'Landscape']) {
+        await selectAspect(page, aspect);
+        await waitForPreview(page);
+        await captureState(page, `editor-${aspect.toLowerCase()}`);
+    }
+    await selectAspect(page, 'Portrait');
 
     await startDrag(getClipCards(page).first(), 90, 600);
     await captureState(page, 'editor-dragging');
@@ -149,9 +147,7 @@ test('clip detail', async ({ page }) => {
     await getButton(page, 'Delete clip').click();
     await captureState(page, 'clip-deleted');
 
-    await getButton(page, /Aspect and quality/).click();
-    await getOption(page, 'Square 1:1').click();
-    await getButton(page, 'Done').click();
+    await selectAspect(page, 'Square');
     await importVideos(page, [createLoopedClip('assets/demo/ridges.mp4', 20)]);
     await captureState(page, 'editor-long-import');
     await getClipCards(page).last().click();
