@@ -40,11 +40,28 @@ module.exports = defineConfig([
             '@typescript-eslint/no-non-null-assertion': 'error',
         },
     },
+    {
+        rules: {
+            'import/order': [
+                'error',
+                {
+                    groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+                    pathGroups: [
+                        { pattern: '@{assets/**,mosh-engine,mosh-engine/*}', group: 'external' },
+                        { pattern: '@/**', group: 'internal' },
+                    ],
+                    pathGroupsExcludedImportTypes: [],
+                    'newlines-between': 'always',
+                    alphabetize: { order: 'asc', caseInsensitive: true },
+                },
+            ],
+        },
+    },
     { files: ['**/*.js'], languageOptions: { globals: globals.node } },
     { files: TEST_FILES, languageOptions: { globals: { ...globals.node, ...globals.jest } } },
     restrictImports(['index.tsx', 'src/**'], []),
     restrictImports(['src/components/**'], ['app/']),
-    restrictImports(['src/{hooks,stores}/**'], ['app/', 'components/']),
+    restrictImports(['src/{hooks,stores,utils}/**'], ['app/', 'components/']),
     restrictImports(['src/{storage,services}/**'], ['app/', 'components/', 'hooks/', 'stores/']),
     restrictImports(['src/{domain,constants}/**'], ['(?!domain/|constants/)']),
     restrictImports(['modules/**'], ['']),
