@@ -8,9 +8,8 @@ import {
     type RenderRequest,
     toMoshError,
 } from '@mosh-engine';
-import { sha256 } from '@noble/hashes/sha2';
-import { bytesToHex } from '@noble/hashes/utils';
 import { Mutex, noop, sumBy } from 'es-toolkit';
+import { sha256 } from 'js-sha256';
 
 import type { AppFileSystem } from '@/services/types';
 
@@ -86,7 +85,7 @@ export function createFakeMoshEngine({
 
         const directory = request.previewOnly ? previewDirectory : exportDirectory;
         const name = request.previewOnly
-            ? bytesToHex(sha256(JSON.stringify([request, options.frameRange])))
+            ? sha256(JSON.stringify([request, options.frameRange]))
             : `export-${++exportCount}`;
         const outputPath = `${directory}/${name}.mp4`;
         files.createDirectory(directory);
