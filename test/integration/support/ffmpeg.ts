@@ -23,9 +23,9 @@ export function runFfmpeg(parts, ...values) {
 }
 
 /** Returns a template tag that runs FFmpeg with `path` as its output, and returns `path`. */
-export function writeVideo(path) {
+export function writeVideo(path, ffmpegPath = 'ffmpeg') {
     return (parts, ...values) => {
-        runTool('ffmpeg', [...splitArguments(parts, values), path]);
+        runTool(ffmpegPath, [...splitArguments(parts, values), path]);
         return path;
     };
 }
