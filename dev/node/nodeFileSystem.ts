@@ -50,7 +50,7 @@ export function createNodeFileSystem(volumePath: string): FileSystem {
             return {
                 sizeBytes: fs.fstatSync(descriptor).size,
                 read(start, end) {
-                    const bytes = new Uint8Array(end - start);
+                    const bytes = Buffer.allocUnsafe(end - start);
                     return bytes.subarray(0, fs.readSync(descriptor, bytes, { position: start }));
                 },
                 close: () => fs.closeSync(descriptor),

@@ -2,14 +2,13 @@ import { copyFile } from 'node:fs/promises';
 
 import { MoshError, type VideoTranscoder } from '@mosh-engine';
 
-import { probeSource } from './ffmpeg/probeSource';
 import { ffmpegTranscoder } from './ffmpegTranscoder';
 import { throwWriteError } from './nodeFileSystem';
 
 /** Uses each source unchanged as its segment, so that any encoder's stream reaches the splicer. */
 export const passthroughTranscoder: VideoTranscoder = {
     ...ffmpegTranscoder,
-    async encodeSegment({ sourcePath, outputPath, startMs }, { signal, onProgress }) {
+    async encodeSegment({ sourcePath, outputPath, startMs }, { onProgress }) {
         if (startMs !== 0) {
             throw new MoshError(
                 'INVALID_REQUEST',
@@ -17,7 +16,6 @@ export const passthroughTranscoder: VideoTranscoder = {
                     'and a picture that does not return',
             );
         }
-        await probeSource(sourcePath, signal);
         await copyFile(sourcePath, outputPath).catch(throwWriteError);
         onProgress(1);
     },

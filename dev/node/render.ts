@@ -1,4 +1,4 @@
-import { mkdtempSync } from 'node:fs';
+import { mkdirSync, mkdtempSync } from 'node:fs';
 import { constants } from 'node:os';
 import { dirname, join } from 'node:path';
 
@@ -30,6 +30,7 @@ function createTerminationSignal(): AbortSignal {
 
 async function runRender(command: RenderCommand, signal: AbortSignal): Promise<void> {
     const { request, outputPath, isPassthrough } = command;
+    mkdirSync(dirname(outputPath), { recursive: true });
     // On the output's volume, so that the finished file appears by a rename.
     const stagingDirectory = mkdtempSync(join(dirname(outputPath), '.meltframe-'));
     const files = createNodeFileSystem(stagingDirectory);

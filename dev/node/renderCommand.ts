@@ -66,9 +66,6 @@ function getFileId(path: string): string {
 }
 
 function checkOutputPath(outputPath: string, inputPaths: string[]): void {
-    if (!fs.existsSync(dirname(outputPath))) {
-        throw new MoshError('WRITE_FAILED', `the directory of ${outputPath} does not exist`);
-    }
     if (!fs.existsSync(outputPath)) return;
     if (!fs.statSync(outputPath).isFile()) {
         throw new MoshError('INVALID_REQUEST', `the output ${outputPath} is not a regular file`);

@@ -52,6 +52,18 @@ it('renders relative paths, with defaults for the omitted transition fields', as
     expect(fs.readdirSync(directory)).toEqual([...INPUT_FILES, 'output.mp4'].sort());
 });
 
+it('creates the directory of the output', async () => {
+    await runCommand(['request.json', 'exports/new/output.mp4']);
+
+    expect(fs.readdirSync(resolvePath('exports/new'))).toEqual(['output.mp4']);
+});
+
+it('ignores the ids of a stored transition', async () => {
+    writeRequest({ transitions: [{ id: 'a', projectId: 'b', toClipId: 'c', mode: 'flow' }] });
+
+    expect(await runCommand()).toMatchObject({ exitCode: 0 });
+});
+
 it('treats special characters in paths as text', async () => {
     const name = "-a b%03d%20#c:'d' 🫠";
     fs.renameSync(resolvePath('clip.mp4'), resolvePath(`${name}.mov`));
@@ -101,7 +113,7 @@ describe('leaves no file behind', () => {
         [['missing.json', 'output.mp4'], 'INVALID_REQUEST', 'missing.json'],
         [['request.json', './clip.mp4'], 'INVALID_REQUEST', 'is also an input'],
         [['request.json', '.'], 'INVALID_REQUEST', 'not a regular file'],
-        [['request.json', 'missing/output.mp4'], 'WRITE_FAILED', 'does not exist'],
+        [['request.json', 'clip.mp4/output.mp4'], 'WRITE_FAILED', 'clip.mp4'],
     ])('for the arguments %j', async (commandArguments, code, text) => {
         expect(await runCommand(commandArguments)).toMatchObject(createFailure(code, text));
     });

@@ -82,8 +82,7 @@ function getInputMatrix({ color_space, width, height }: Stream): ColourTags['mat
     return Math.min(width, height) > MAX_STANDARD_DEFINITION_EDGE ? 'bt709' : 'bt601';
 }
 
-export async function probeSource(path: string, signal?: AbortSignal): Promise<Source> {
-    if (!getFileInfo(path)) throw new MoshError('SOURCE_MISSING', `no file at ${path}`);
+async function runProbe(path: string, signal?: AbortSignal): Promise<Source> {
     const options = toArguments({
         loglevel: 'warning',
         // The capital V excludes cover art.
@@ -115,4 +114,16 @@ export async function probeSource(path: string, signal?: AbortSignal): Promise<S
         transfer: stream.color_transfer,
         primaries: stream.color_primaries,
     };
+}
+
+/** By path, size and modification time, so that the segments of a source share one ffprobe run. */
+const probedSources = new Map<string, Source>();
+
+export async function probeSource(path: string, signal?: AbortSignal): Promise<Source> {
+    const file = getFileInfo(path);
+    if (!file) throw new MoshError('SOURCE_MISSING', `no file at ${path}`);
+    const key = JSON.stringify(file);
+    const source = probedSources.get(key) ?? (await runProbe(path, signal));
+    probedSources.set(key, source);
+    return source;
 }
