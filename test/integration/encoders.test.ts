@@ -3,7 +3,6 @@ import { join } from 'node:path';
 import { planFrames } from '@mosh-engine';
 import { range } from 'es-toolkit';
 
-import { passthroughTranscoder } from '../../dev/node/passthroughTranscoder';
 import { decodeFrameHashes, writeVideo } from './support/ffmpeg';
 import { describeWithVideos, expectValidExport, getVideoPath } from './support/referenceMaterial';
 import {
@@ -15,6 +14,7 @@ import {
     getLastEvent,
     getOutputPath,
 } from './support/workspace';
+import { passthroughTranscoder } from '../../dev/node/passthroughTranscoder';
 
 /** The fades make x264 use weighted prediction. */
 const SCENES = [

@@ -1,6 +1,5 @@
 import { MoshError } from '@mosh-engine';
 
-import { ffmpegTranscoder } from '../../dev/node/ffmpegTranscoder';
 import { decodeFrameHashes, decodeThumbnails, getDifference, probeFile } from './support/ffmpeg';
 import { expectValidExport } from './support/referenceMaterial';
 import {
@@ -10,6 +9,7 @@ import {
     generateVideo,
     getOutputPath,
 } from './support/workspace';
+import { ffmpegTranscoder } from '../../dev/node/ffmpegTranscoder';
 
 let request;
 let exportPath;

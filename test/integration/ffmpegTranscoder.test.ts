@@ -2,9 +2,9 @@ import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 
 import { range } from 'es-toolkit';
 
-import { ffmpegTranscoder } from '../../dev/node/ffmpegTranscoder';
 import { decodeThumbnails, getDifference, probeFile, runFfmpeg } from './support/ffmpeg';
 import { createPath, encodeSegment, extractFrame, generateVideo } from './support/workspace';
+import { ffmpegTranscoder } from '../../dev/node/ffmpegTranscoder';
 
 const LUMA_STEP = 3;
 

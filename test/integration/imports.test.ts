@@ -1,7 +1,7 @@
-import { ffmpegTranscoder } from '../../dev/node/ffmpegTranscoder';
 import { decodeThumbnails, getDifference, probeFile } from './support/ffmpeg';
 import { describeWithVideos, getVideoPath } from './support/referenceMaterial';
 import { encodeSegment, extractFrame } from './support/workspace';
+import { ffmpegTranscoder } from '../../dev/node/ffmpegTranscoder';
 
 /** The reference is decoded without tone mapping, which HLG resembles by design. */
 const MAX_DIFFERENCE = { sdr: 5, hdr: 15 };
