@@ -22,6 +22,8 @@ export function createDeviceServices(): Services {
             transcoder: nativeTranscoder,
             cacheDirectory: `${files.cacheDirectory}/engine`,
             exportDirectory: `${files.cacheDirectory}/exports`,
+            // React Native delays a timer until the next display frame, which would idle the splice.
+            waitForNextTask: () => new Promise((resolve) => requestIdleCallback(resolve)),
         }),
         picker: { pickVideos },
         thumbnails: createThumbnailService(files),
