@@ -15,8 +15,11 @@ async function copyInto(files: AppFileSystem, path: string, directory: string): 
     return copyPath;
 }
 
-async function copyClip(files: AppFileSystem, clip: Clip, projectId: string): Promise<Clip> {
-    const id = randomUUID();
+export async function copyClip(
+    files: AppFileSystem,
+    clip: Clip,
+    { id, projectId }: Pick<Clip, 'id' | 'projectId'>,
+): Promise<Clip> {
     const directory = getClipDirectory(projectId, id);
     files.createDirectory(toAbsolutePath(files, directory));
     return {
@@ -46,7 +49,7 @@ export async function copyProjectContent(
         transitions: [],
     };
     for (const originalClip of original.clips) {
-        const clip = await copyClip(files, originalClip, projectId);
+        const clip = await copyClip(files, originalClip, { id: randomUUID(), projectId });
         copy.clips.push(clip);
         const transition = original.transitions.find(
             ({ toClipId }) => toClipId === originalClip.id,

@@ -20,6 +20,7 @@ const ACTIONS = {
     recording: ({ takes }, project, files) =>
         takes.saveTake(project.id, writeCachedVideo(files, {}, 'Camera').path),
     duplicate: ({ projects }, project) => projects.duplicateProject(project.id),
+    'clip duplicate': ({ imports }, project) => imports.duplicateClip(project.clips[0]),
     demo: ({ projects }) => projects.createDemoProject(),
     export: ({ exporter }, project) => exporter.startExport(getSequence(project), project.name),
     'project deletion': ({ projects }, project) => projects.deleteProject(project.id),
