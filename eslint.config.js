@@ -58,7 +58,12 @@ module.exports = defineConfig([
         },
     },
     { files: ['**/*.js'], languageOptions: { globals: globals.node } },
-    { files: TEST_FILES, languageOptions: { globals: { ...globals.node, ...globals.jest } } },
+    {
+        files: TEST_FILES,
+        languageOptions: { globals: { ...globals.node, ...globals.jest, ...globals.browser } },
+        // Tests are not type-checked, so only this rule finds a missing import.
+        rules: { 'no-undef': 'error' },
+    },
     restrictImports(['index.tsx', 'src/**'], []),
     restrictImports(['src/components/**'], ['app/']),
     restrictImports(['src/{hooks,stores,utils}/**'], ['app/', 'components/']),

@@ -2,11 +2,13 @@ import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import { registerRootComponent } from 'expo';
 
 import { isDesktopWindow, showPhoneFrame } from './browser/phoneFrame';
+import { ignoreInterruptedPlayback } from './browser/playback';
 import { NOTCH_INSETS, setSafeAreaInsets } from './browser/safeArea';
 import { parseScenarios } from './browser/scenarios';
 import { createBrowserServices } from './browser/services';
 
 async function startApp(): Promise<void> {
+    ignoreInterruptedPlayback();
     const scenarios = parseScenarios(location.search);
     if (scenarios.has('notch')) setSafeAreaInsets(NOTCH_INSETS);
     const [services] = await Promise.all([

@@ -4,6 +4,7 @@ import {
     getButton,
     getClipCards,
     getVideo,
+    openEmptyProject,
     openProjectSheet,
     openTwoClipProject,
     restartApp,
@@ -42,4 +43,27 @@ test('a project keeps its clips across a restart', async ({ page }) => {
     await restartApp(page);
 
     await expect(getClipCards(page)).toHaveText(['2.0s', '3.0s']);
+});
+
+test.describe('with touch input', () => {
+    test.use({ hasTouch: true });
+
+    test('the sheet stays open when the long press ends', async ({ page, context }) => {
+        await openEmptyProject(page);
+        await getButton(page, 'Back').click();
+        const tile = getButton(page, /^Untitled 1,/);
+        await tile.tap({ trial: true });
+        const { x, y } = await tile.boundingBox();
+        const session = await context.newCDPSession(page);
+
+        await session.send('Input.dispatchTouchEvent', {
+            type: 'touchStart',
+            touchPoints: [{ x: x + 50, y: y + 50 }],
+        });
+        await getButton(page, 'Rename').waitFor();
+        await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+        await page.waitForTimeout(1000);
+
+        await expect(getButton(page, 'Rename')).toBeVisible();
+    });
 });

@@ -13,6 +13,7 @@ import {
     openEmptyProject,
     openTransition,
     restartApp,
+    selectAspect,
     startDrag,
     startImport,
     waitForPreview,
@@ -76,7 +77,7 @@ test('import', async ({ page }) => {
 
 test('preview progress and failure', async ({ page }) => {
     await openDemo(page, ['slow-engine']);
-    await getVisibleText(page, /^Melting [1-9]/).waitFor();
+    await getVisibleText(page, /^Rendering [1-9]/).waitFor();
     await captureState(page, 'editor-rendering');
     await openTransition(page, 2);
     await captureState(page, 'transition-updating');

@@ -1,6 +1,7 @@
 import { MAX_SHORT_EDGE } from '@mosh-engine';
 import { findKey, minBy } from 'es-toolkit';
 
+import { formatSize } from './format';
 import { getShortEdge, type Size } from './geometry';
 import type { Clip, ExportAspect, ExportQuality, Project } from './project';
 
@@ -47,4 +48,8 @@ export function findLimitingClip(clips: Clip[]): Clip | undefined {
     const shortEdge = getOutputShortEdge(clips);
     const hasLargerClip = clips.some((clip) => getOutputShortEdge([clip]) > shortEdge);
     return hasLargerClip ? minBy(clips, getShortEdge) : undefined;
+}
+
+export function describeLimitingClip(clip: Clip): string {
+    return `Clip ${clip.order + 1} (${formatSize(clip)}) lowers the resolution.`;
 }

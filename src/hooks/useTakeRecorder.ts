@@ -12,7 +12,7 @@ import { reportErrors, showErrorToast } from '@/utils/reportErrors';
 
 import { useServices, useStores } from './useApp';
 
-export const DOUBLE_TAP_INTERVAL_MS = 300;
+const DOUBLE_TAP_INTERVAL_MS = 300;
 
 type RecorderState =
     | { status: 'idle' | 'recording' | 'saving' }

@@ -5,7 +5,8 @@ import { toast } from 'sonner-native';
 
 import { checkClipLimit } from '@/domain/edits';
 import { describeError } from '@/domain/errors';
-import type { Project } from '@/domain/project';
+import { describeLimitingClip, findLimitingClip } from '@/domain/exportSettings';
+import { type Clip, findClip, type Project } from '@/domain/project';
 import type { SkippedVideo } from '@/stores/importStore';
 
 import { useServices, useStores } from './useApp';
@@ -42,9 +43,14 @@ function reportSkippedVideos(videos: SkippedVideo[]): void {
     );
 }
 
+function reportLimitingClip(projectBeforeImport: Project, clips: Clip[]): void {
+    const clip = findLimitingClip(clips);
+    if (clip && !findClip(projectBeforeImport, clip.id)) toast(describeLimitingClip(clip));
+}
+
 export function useVideoImport(project: Project): VideoImport {
     const { permissions, picker } = useServices();
-    const { imports } = useStores();
+    const { imports, projects } = useStores();
     const [isPermissionDenied, setIsPermissionDenied] = useState(false);
 
     const { run, isRunning } = useAsyncAction('Nothing was imported', async () => {
@@ -56,6 +62,7 @@ export function useVideoImport(project: Project): VideoImport {
         const videos = await picker.pickVideos(MAX_CLIP_COUNT - project.clips.length);
         const skippedVideos = await imports.importVideos(project.id, videos);
         if (skippedVideos.length > 0) reportSkippedVideos(skippedVideos);
+        reportLimitingClip(project, projects.getState().projectsById[project.id]?.clips ?? []);
     });
 
     return {

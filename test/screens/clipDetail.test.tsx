@@ -77,6 +77,16 @@ it('restores a deleted clip from the toast', async () => {
     expect(listCardLabels()).toEqual(['Clip 1, 10.0 s']);
 });
 
+it('appends a duplicate with the same trim', async () => {
+    await renderClipDetail();
+    await dragGesture('trim-in', 90);
+
+    await pressButton('Duplicate clip');
+    await pressButton('Back');
+
+    expect(listCardLabels()).toEqual(['Clip 1, 7.0 s', 'Clip 2, 7.0 s']);
+});
+
 it('explains a missing source', async () => {
     const { services, project } = await renderEditor({ videos: [{}] });
     deleteSource(services, project.clips[0]);

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { router } from 'expo-router';
 
@@ -53,6 +53,20 @@ it('returns to the settings without a partial file after Cancel', async () => {
 
     expect(screen.getByRole('button', { name: 'Render' })).toBeOnTheScreen();
     expect(services.files.listFiles('/cache')).toEqual(cachedFiles);
+});
+
+it('does not cancel when the second tap of a double tap on Render lands on Cancel', async () => {
+    const { services } = await renderExport();
+    services.engine.updateSettings({ stepDelayMs: STEP_DELAY_MS });
+    const nativeEvent = { pageX: 200, pageY: 800 };
+
+    for (const [label, timeStamp] of Object.entries({ Render: 1000, Cancel: 1200 })) {
+        fireEvent(screen.getByText(label), 'pressIn', { nativeEvent, timeStamp });
+        fireEvent.press(screen.getByText(label));
+    }
+    await advanceTime(RENDER_DURATION_MS);
+
+    expect(screen.getByText('Your video is ready')).toBeOnTheScreen();
 });
 
 it('pauses in the background and resumes on return', async () => {

@@ -52,6 +52,14 @@ it('names each cause if files are skipped for different reasons', async () => {
     ).toBeOnTheScreen();
 });
 
+it('names an imported clip that lowers the resolution', async () => {
+    const { services } = await renderEditor({ videos: [{}] });
+
+    await importVideos(services, [{ width: 568, height: 320 }]);
+
+    expect(screen.getByText('Clip 2 (568 × 320) lowers the resolution.')).toBeOnTheScreen();
+});
+
 it('marks an HDR source', async () => {
     const { services } = await renderEditor();
 

@@ -98,6 +98,18 @@ it.each([
     expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 });
 
+it('renames a project from the Editor', async () => {
+    const { services } = await renderProjects({ name: 'Tide' });
+    await pressButton(/^Tide,/);
+    await pressModalButton(/Aspect and quality/);
+    await pressModalButton('Rename');
+
+    fireEvent.changeText(screen.getByLabelText('Project name'), 'Wet paint');
+    await pressModalButton('Save');
+
+    expect(listStoredProjects(services)).toMatchObject([{ name: 'Wet paint' }]);
+});
+
 it('keeps the project if its deletion is cancelled', async () => {
     await renderProjects({ name: 'Tide' });
 

@@ -6,7 +6,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { MediaImage } from '@/components/ui/MediaImage';
 import { tw } from '@/constants/theme';
 import type { Clip, Project } from '@/domain/project';
-import { useIsCompact } from '@/hooks/useIsCompact';
+import { useIsCompact } from '@/hooks/useScreenSize';
 import { useSequence } from '@/hooks/useSequence';
 import type { CameraLens } from '@/services/cameraTypes';
 

@@ -4,7 +4,9 @@ import { Button } from '@/components/ui/Button';
 import { tw } from '@/constants/theme';
 import type { Project } from '@/domain/project';
 import { useProjectEdits } from '@/hooks/useProjectEdits';
-import { DOUBLE_TAP_INTERVAL_MS } from '@/hooks/useTakeRecorder';
+
+/** Longer than a double tap, whose second tap is delayed while the previous guide is drawn. */
+const MIN_REMOVAL_INTERVAL_MS = 800;
 
 interface RetakeButtonProps {
     project: Project;
@@ -19,7 +21,7 @@ export function RetakeButton({ project, isHidden }: RetakeButtonProps): ReactEle
     const lastTake = project.clips.slice(initialClipCount).at(-1);
 
     function removeTake(clipId: string): void {
-        if (performance.now() - removedAtMsRef.current < DOUBLE_TAP_INTERVAL_MS) return;
+        if (performance.now() - removedAtMsRef.current < MIN_REMOVAL_INTERVAL_MS) return;
         removedAtMsRef.current = performance.now();
         deleteClip(clipId, 'Take removed');
     }

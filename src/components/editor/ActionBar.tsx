@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
 import { tw } from '@/constants/theme';
-import { useIsCompact } from '@/hooks/useIsCompact';
+import { useIsCompact } from '@/hooks/useScreenSize';
 import { openCamera, openExport, openSettings } from '@/utils/navigation';
 
 function ToolButton({
@@ -19,7 +19,7 @@ function ToolButton({
             style={tw`min-h-11 min-w-15 items-center justify-center gap-0.5 px-1`}
             {...touchableProps}>
             <Icon name={icon} size={24} />
-            <AppText variant="caption" color="textMuted">
+            <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={1.1}>
                 {label}
             </AppText>
         </Touchable>

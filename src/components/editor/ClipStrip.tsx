@@ -1,4 +1,4 @@
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
@@ -6,8 +6,8 @@ import Sortable from 'react-native-sortables';
 import { COLORS, MOTION_DURATION_MS, tw } from '@/constants/theme';
 import { getTransitionSettings, moveClip } from '@/domain/edits';
 import type { Project } from '@/domain/project';
-import { useIsCompact } from '@/hooks/useIsCompact';
 import { useProjectEdits } from '@/hooks/useProjectEdits';
+import { useIsCompact } from '@/hooks/useScreenSize';
 import { playHaptic } from '@/services/haptics';
 import type { SelectionStore } from '@/stores/selectionStore';
 
@@ -27,9 +27,15 @@ export function ClipStrip({ project, selection, isImporting }: ClipStripProps): 
     const { editProject } = useProjectEdits(project.id);
     const scrollRef = useAnimatedRef<Animated.ScrollView>();
     const contentWidth = useRef(Infinity);
+    const isFirstImport = useRef(isImporting);
     const [isDragging, setIsDragging] = useState(false);
     const [failedMoveCount, setFailedMoveCount] = useState(0);
     const cardSize = { width: CARD_WIDTH, height: useIsCompact() ? 84 : 100 };
+
+    // The import that fills an empty project leaves the strip at its first card.
+    useEffect(() => {
+        if (!isImporting) isFirstImport.current = false;
+    }, [isImporting]);
 
     function handleDragStart(): void {
         playHaptic('impact');
@@ -46,7 +52,8 @@ export function ClipStrip({ project, selection, isImporting }: ClipStripProps): 
 
     function scrollToAddedCard(width: number): void {
         if (width === 0) return;
-        if (width > contentWidth.current) scrollRef.current?.scrollToEnd();
+        if (width > contentWidth.current && !isFirstImport.current)
+            scrollRef.current?.scrollToEnd();
         contentWidth.current = width;
     }
 

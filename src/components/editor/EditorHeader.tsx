@@ -2,13 +2,10 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { FormatControls } from '@/components/export/FormatControls';
 import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { HeaderTitle, ScreenHeader } from '@/components/ui/ScreenHeader';
-import { Sheet } from '@/components/ui/Sheet';
 import { Touchable } from '@/components/ui/Touchable';
 import { tw } from '@/constants/theme';
 import { ASPECTS } from '@/domain/exportSettings';
@@ -17,19 +14,18 @@ import type { Project } from '@/domain/project';
 import { useStores } from '@/hooks/useApp';
 import { useProjectEdits } from '@/hooks/useProjectEdits';
 
+import { FormatSheet } from './FormatSheet';
+
 export function EditorHeader({ project }: { project: Project }): ReactElement {
     const history = useStore(useStores().editor, (state) => state.histories[project.id]);
     const { undoEdit, redoEdit } = useProjectEdits(project.id);
-    const [isSheetVisible, setIsSheetVisible] = useState(false);
+    const [isSheetOpen, setIsSheetOpen] = useState(false);
     const subtitle = `${formatCount(project.clips.length, 'clip')} · ${ASPECTS[project.exportAspect].ratioLabel}`;
-
-    function closeSheet(): void {
-        setIsSheetVisible(false);
-    }
 
     return (
         <>
             <ScreenHeader
+                hasWideActions
                 actions={
                     <>
                         <IconButton
@@ -48,7 +44,7 @@ export function EditorHeader({ project }: { project: Project }): ReactElement {
                 }>
                 <Touchable
                     aria-label={`${project.name}, ${subtitle}. Aspect and quality`}
-                    onPress={() => setIsSheetVisible(true)}
+                    onPress={() => setIsSheetOpen(true)}
                     style={tw`min-h-11 justify-center`}>
                     <HeaderTitle title={project.name} />
                     <View style={tw`flex-row items-center justify-center gap-1`}>
@@ -59,20 +55,9 @@ export function EditorHeader({ project }: { project: Project }): ReactElement {
                     </View>
                 </Touchable>
             </ScreenHeader>
-            <Sheet isVisible={isSheetVisible} onClose={closeSheet}>
-                <View style={tw`gap-2 px-4`}>
-                    <View style={tw`mb-2 gap-1`}>
-                        <AppText role="heading" variant="title">
-                            Aspect and quality
-                        </AppText>
-                        <AppText variant="small" color="textMuted">
-                            Both change how your clips melt.
-                        </AppText>
-                    </View>
-                    <FormatControls project={project} isRaised />
-                    <Button label="Done" onPress={closeSheet} style={tw`mt-2`} />
-                </View>
-            </Sheet>
+            {isSheetOpen && (
+                <FormatSheet project={project} onFinished={() => setIsSheetOpen(false)} />
+            )}
         </>
     );
 }

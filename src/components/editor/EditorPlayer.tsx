@@ -85,6 +85,7 @@ export function EditorPlayer({
     const { playback, range } = surfaces[mode];
 
     function changeMode(nextMode: PlayerMode): void {
+        if (playback.getState().isScrubbing) playback.endScrub();
         surfaces[nextMode].playback.setState({ isPlaying: playback.getState().isPlaying });
         clipPlayback.seekTo(selectedClip.trimInMs);
         chooseMode(nextMode);

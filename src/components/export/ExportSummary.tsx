@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Notice } from '@/components/ui/Notice';
 import { tw } from '@/constants/theme';
-import { findLimitingClip } from '@/domain/exportSettings';
+import { describeLimitingClip, findLimitingClip } from '@/domain/exportSettings';
 import { formatBytes, formatSize, formatTimecode } from '@/domain/format';
 import type { Clip, Project } from '@/domain/project';
 import type { Sequence } from '@/domain/sequence';
@@ -19,15 +19,20 @@ export function ExportSummary({ sequence }: { sequence: Sequence }): ReactElemen
         { 'Estimated size': formatBytes(estimatedBytes), Sound: 'Silent' },
     ];
     return (
-        <View style={tw`flex-row flex-wrap justify-between gap-2 px-4 py-1.5`}>
+        <View style={tw`flex-row justify-between gap-2 px-4 py-1.5`}>
             {columns.map((column, columnIndex) => (
-                <View key={columnIndex} style={tw`gap-2.5`}>
+                <View key={columnIndex} style={tw`shrink gap-2.5`}>
                     {Object.entries(column).map(([label, value]) => (
                         <View key={label} accessible>
-                            <AppText variant="caption" color="textMuted">
+                            <AppText
+                                variant="caption"
+                                color="textMuted"
+                                maxFontSizeMultiplier={1.1}>
                                 {label}
                             </AppText>
-                            <AppText variant="monoSmall">{value}</AppText>
+                            <AppText variant="monoSmall" maxFontSizeMultiplier={1.1}>
+                                {value}
+                            </AppText>
                         </View>
                     ))}
                 </View>
@@ -58,11 +63,7 @@ export function ExportNotices({
             {missingClips.length > 0 && (
                 <Notice isWarning text={describeMissingClips(missingClips)} />
             )}
-            {limitingClip && (
-                <Notice
-                    text={`Clip ${limitingClip.order + 1} (${formatSize(limitingClip)}) lowers the resolution.`}
-                />
-            )}
+            {limitingClip && <Notice text={describeLimitingClip(limitingClip)} />}
         </>
     );
 }

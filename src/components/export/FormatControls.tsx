@@ -16,13 +16,9 @@ import {
 } from '@/domain/exportSettings';
 import { type ExportAspect, type Project, projectSchema } from '@/domain/project';
 import { useProjectEdits } from '@/hooks/useProjectEdits';
+import { useIsNarrow } from '@/hooks/useScreenSize';
 
 const SQUARE_ICON_EDGE = 16;
-
-const ASPECT_OPTIONS = projectSchema.shape.exportAspect.options.map((value) => ({
-    value,
-    label: `${ASPECTS[value].name} ${ASPECTS[value].ratioLabel}`,
-}));
 
 function renderAspectIcon(aspect: ExportAspect, color: ColorName): ReactElement {
     // Every aspect's outline has the same area.
@@ -44,6 +40,11 @@ interface FormatControlsProps {
 /** Aspect, quality preset and bitrate, saved with the project. */
 export function FormatControls({ project, isRaised = false }: FormatControlsProps): ReactElement {
     const { editProject } = useProjectEdits(project.id);
+    const separator = useIsNarrow() ? '\n' : ' ';
+    const aspectOptions = projectSchema.shape.exportAspect.options.map((value) => ({
+        value,
+        label: ASPECTS[value].name + separator + ASPECTS[value].ratioLabel,
+    }));
 
     function changeBitrate(bitrateMbps: number): void {
         editProject((current) => setExportBitrate(current, bitrateMbps));
@@ -53,7 +54,7 @@ export function FormatControls({ project, isRaised = false }: FormatControlsProp
         <>
             <OptionTiles
                 label="Aspect"
-                options={ASPECT_OPTIONS}
+                options={aspectOptions}
                 value={project.exportAspect}
                 onChange={(exportAspect) =>
                     editProject((current) => ({ ...current, exportAspect }))

@@ -1,12 +1,12 @@
 import moshedImage from '@assets/images/melt.jpg';
 import { Canvas, Image, ImageShader, RoundedRect, useImage } from '@shopify/react-native-skia';
 import { type ReactElement, useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useDerivedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
-import { COLORS, MOTION_DURATION_MS, tw } from '@/constants/theme';
+import { COLORS, MAX_FONT_SCALE, MOTION_DURATION_MS, tw } from '@/constants/theme';
 import { ASPECTS } from '@/domain/exportSettings';
 import type { Size } from '@/domain/geometry';
 import type { ExportAspect } from '@/domain/project';
@@ -27,8 +27,9 @@ const NEXT_ASPECTS: Record<ExportAspect, ExportAspect> = {
 function CropArtwork({ size, aspectRatio }: { size: Size; aspectRatio: number }): ReactElement {
     const image = useImage(moshedImage);
     const imageRect = { x: 0, y: 0, ...size };
+    const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
     const top = useSafeAreaInsets().top + WORDMARK_HEIGHT;
-    const freeHeight = size.height - top - CAPTION_HEIGHT;
+    const freeHeight = size.height - top - CAPTION_HEIGHT * fontScale;
     const squareEdge = Math.min(size.width * 0.66, freeHeight * 0.72);
     const scale = useDerivedValue(() =>
         withTiming(Math.sqrt(aspectRatio), { duration: MOTION_DURATION_MS }),

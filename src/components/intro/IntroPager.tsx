@@ -1,7 +1,8 @@
 import { type ReactElement, useRef, useState } from 'react';
-import { Pressable, ScrollView } from 'react-native';
+import { Pressable, ScrollView, View } from 'react-native';
 import Animated, { useAnimatedStyle, useReducedMotion, withTiming } from 'react-native-reanimated';
 
+import { Icon } from '@/components/ui/Icon';
 import { MOTION_DURATION_MS, tw } from '@/constants/theme';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 
@@ -9,7 +10,7 @@ import { ExportPanel } from './ExportPanel';
 import { ImportPanel } from './ImportPanel';
 import { MoshPanel } from './MoshPanel';
 
-const PANELS = [ImportPanel, MoshPanel, ExportPanel];
+const PAGES = [ImportPanel, MoshPanel, ExportPanel];
 
 function PageDot({ isCurrent }: { isCurrent: boolean }): ReactElement {
     const dotStyle = useAnimatedStyle(() => ({
@@ -26,7 +27,7 @@ export function IntroPager(): ReactElement {
     const isMotionReduced = useReducedMotion();
 
     function showNextPage(): void {
-        const x = ((pageIndex + 1) % PANELS.length) * size.width;
+        const x = ((pageIndex + 1) % PAGES.length) * size.width;
         scrollRef.current?.scrollTo({ x, animated: !isMotionReduced });
     }
 
@@ -44,8 +45,8 @@ export function IntroPager(): ReactElement {
                 }
                 style={tw`flex-1`}>
                 {size.width > 0 &&
-                    PANELS.map((Panel, index) => (
-                        <Panel
+                    PAGES.map((Page, index) => (
+                        <Page
                             key={index}
                             size={size}
                             isAnimated={index === pageIndex && !isMotionReduced}
@@ -54,12 +55,17 @@ export function IntroPager(): ReactElement {
             </ScrollView>
             <Pressable
                 role="button"
-                aria-label={`Page ${pageIndex + 1} of ${PANELS.length}. Next page`}
+                aria-label={`Page ${pageIndex + 1} of ${PAGES.length}. Next page`}
                 onPress={showNextPage}
-                style={tw`h-11 flex-row items-center gap-1.5 self-start px-6`}>
-                {PANELS.map((_, index) => (
+                style={tw`h-11 flex-row items-center gap-1.5 px-6`}>
+                {PAGES.map((_, index) => (
                     <PageDot key={index} isCurrent={index === pageIndex} />
                 ))}
+                {pageIndex < PAGES.length - 1 && (
+                    <View style={tw`ml-auto`}>
+                        <Icon name="arrow-forward" />
+                    </View>
+                )}
             </Pressable>
         </>
     );

@@ -6,15 +6,14 @@ import { AppText } from '@/components/ui/AppText';
 import { COLORS, tw } from '@/constants/theme';
 import type { Size } from '@/domain/geometry';
 
-/** Darkens the artwork behind the wordmark and the text. The suffixes are hex alpha values. */
-const SCRIM_COLORS = [
-    `${COLORS.background}D9`,
+// Gradients that darken the artwork behind text. The suffixes are hex alpha values.
+const WORDMARK_SCRIM = [`${COLORS.background}D9`, `${COLORS.background}00`] as const;
+const CAPTION_SCRIM = [
     `${COLORS.background}00`,
-    `${COLORS.background}00`,
-    `${COLORS.background}C0`,
+    `${COLORS.background}8C`,
+    `${COLORS.background}F2`,
     COLORS.background,
 ] as const;
-const SCRIM_LOCATIONS = [0, 0.28, 0.48, 0.76, 0.9] as const;
 
 export interface PanelProps {
     size: Size;
@@ -44,12 +43,8 @@ export function IntroPanel({
             <View aria-hidden style={tw`absolute inset-0 bottom-1`}>
                 {artwork}
             </View>
-            <LinearGradient
-                colors={SCRIM_COLORS}
-                locations={SCRIM_LOCATIONS}
-                style={tw`absolute inset-0`}
-            />
-            <View style={tw`gap-3 px-6 pb-1`}>
+            <LinearGradient colors={WORDMARK_SCRIM} style={tw`absolute inset-x-0 top-0 h-1/4`} />
+            <LinearGradient colors={CAPTION_SCRIM} style={tw`gap-3 px-6 pb-1 pt-16`}>
                 <View aria-hidden style={tw`flex-row items-center gap-2`}>
                     {children}
                 </View>
@@ -59,7 +54,7 @@ export function IntroPanel({
                 <AppText variant="large" color="textMuted">
                     {message}
                 </AppText>
-            </View>
+            </LinearGradient>
         </View>
     );
 }

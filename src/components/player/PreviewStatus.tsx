@@ -19,7 +19,7 @@ export function PreviewStatus({ preview, sequence }: PreviewStatusProps): ReactE
         case 'progress':
             return (
                 <StageProgress
-                    label={`Melting ${Math.round(event.value * 100)}%`}
+                    label={`Rendering ${Math.round(event.value * 100)}%`}
                     value={event.value}
                 />
             );

@@ -62,7 +62,7 @@ export function VideoLayer({
 
     // Runs before the effect that starts the player. hasFirstFrame repeats a seek that the player
     // dropped while it was loading.
-    useLayoutEffect(() => {
+    useEffect(() => {
         if (!isActive) return;
         const { positionMs, isScrubbing } = playback.getState();
         if (!isScrubbing && (positionMs < startMs || positionMs > endMs)) {
@@ -75,12 +75,10 @@ export function VideoLayer({
         unconfirmedSeek.current = seekPlayer(player, fileTimeMs, isScrubbing);
     }, [endMs, hasFirstFrame, isActive, playback, player, seekCount, source.offsetMs, startMs]);
 
+    useEffect(() => setPlayerRunning(player, isRunning), [isRunning, player]);
+
     // A layout effect cleans up before useVideoPlayer releases the player.
-    useLayoutEffect(() => {
-        if (!isRunning) return;
-        setPlayerRunning(player, true);
-        return () => setPlayerRunning(player, false);
-    }, [isRunning, player]);
+    useLayoutEffect(() => () => setPlayerRunning(player, false), [player]);
 
     function restartRange(): void {
         if (!isRunning) return;

@@ -1,7 +1,7 @@
 import { compact, uniqBy } from 'es-toolkit';
 import { useIsFocused } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { MediaImage } from '@/components/ui/MediaImage';
@@ -23,6 +23,10 @@ interface VideoSurfaceProps {
     playback: PlaybackStore;
     range: TimeRange;
     isLooping?: boolean;
+    /** Runs after a tap on the picture. By default it plays or pauses. */
+    onPress?: () => void;
+    /** Offers that tap to screen readers, where no play button does. */
+    pressLabel?: string;
 }
 
 /**
@@ -36,6 +40,8 @@ export function VideoSurface({
     playback,
     range,
     isLooping = true,
+    onPress = playback.togglePlaying,
+    pressLabel,
 }: VideoSurfaceProps): ReactElement {
     const [shownSource, setShownSource] = useState<VideoSource | null>(null);
     const [failedKey, setFailedKey] = useState<string | null>(null);
@@ -88,6 +94,13 @@ export function VideoSurface({
                     <MediaImage path={posterPath} style={tw`absolute inset-0`} />
                 )}
             </View>
+            <Pressable
+                role="button"
+                aria-label={pressLabel}
+                aria-hidden={pressLabel === undefined}
+                onPress={onPress}
+                style={tw`absolute inset-0`}
+            />
             {source?.key === failedKey && (
                 <StageMessage
                     icon="alert-circle-outline"

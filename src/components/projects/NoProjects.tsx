@@ -7,11 +7,15 @@ import { View } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { tw } from '@/constants/theme';
+import { useIsCompact } from '@/hooks/useScreenSize';
+
+const COMPACT_FAN_STYLE = { marginVertical: -24, transform: [{ scale: 0.75 }] };
 
 function CardFan(): ReactElement {
+    const isCompact = useIsCompact();
     const sideStyle = tw`absolute top-6 h-38 w-24 rounded-panel opacity-60`;
     return (
-        <View aria-hidden style={tw`h-46 w-60 items-center`}>
+        <View aria-hidden style={[tw`h-46 w-60 items-center`, isCompact && COMPACT_FAN_STYLE]}>
             <Image
                 source={sunsetImage}
                 style={[sideStyle, { left: 0, transform: [{ rotate: '-10deg' }] }]}

@@ -2,9 +2,9 @@ import { type ReactElement, useState } from 'react';
 
 import { Dialog } from '@/components/ui/Dialog';
 import { Sheet } from '@/components/ui/Sheet';
-import { markEdited, type Project } from '@/domain/project';
+import type { Project } from '@/domain/project';
 import { useStores } from '@/hooks/useApp';
-import { reportErrors, showErrorToast } from '@/utils/reportErrors';
+import { showErrorToast } from '@/utils/reportErrors';
 
 import { type ProjectAction, ProjectSheetContent } from './ProjectSheetContent';
 import { RenameDialog } from './RenameDialog';
@@ -44,13 +44,6 @@ export function ProjectActions({
         onFinished();
     }
 
-    function renameProject(name: string): void {
-        const isSaved = reportErrors('The name wasn’t saved', () =>
-            projects.updateProject(project.id, (current) => markEdited({ ...current, name })),
-        );
-        if (isSaved) closeModal();
-    }
-
     function deleteProject(): void {
         closeModal();
         projects
@@ -68,8 +61,7 @@ export function ProjectActions({
             </Sheet>
             <RenameDialog
                 isVisible={visibleModal === 'rename'}
-                currentName={project.name}
-                onSave={renameProject}
+                project={project}
                 onClose={closeModal}
                 onHidden={onFinished}
             />

@@ -5,27 +5,32 @@ import { AppText } from '@/components/ui/AppText';
 import { Dialog } from '@/components/ui/Dialog';
 import { MAX_PROJECT_NAME_LENGTH } from '@/constants/limits';
 import { COLORS, MAX_FONT_SCALE, tw } from '@/constants/theme';
+import { markEdited, type Project } from '@/domain/project';
 import { projectNameSchema } from '@/domain/projectName';
+import { useStores } from '@/hooks/useApp';
+import { reportErrors } from '@/utils/reportErrors';
 
 interface RenameDialogProps {
     isVisible: boolean;
-    currentName: string;
-    onSave: (name: string) => void;
+    project: Project;
     onClose: () => void;
     onHidden: () => void;
 }
 
-export function RenameDialog({
-    currentName,
-    onSave,
-    ...dialogProps
-}: RenameDialogProps): ReactElement {
-    const [text, setText] = useState(currentName);
+export function RenameDialog({ project, ...dialogProps }: RenameDialogProps): ReactElement {
+    const { projects } = useStores();
+    const [text, setText] = useState(project.name);
     const inputRef = useRef<TextInput>(null);
     const name = projectNameSchema.safeParse(text);
 
     function saveName(): void {
-        if (name.success) onSave(name.data);
+        if (!name.success) return;
+        const isSaved = reportErrors('The name wasn’t saved', () =>
+            projects.updateProject(project.id, (current) =>
+                markEdited({ ...current, name: name.data }),
+            ),
+        );
+        if (isSaved) dialogProps.onClose();
     }
 
     return (
@@ -34,7 +39,7 @@ export function RenameDialog({
             hasTextInput
             title="Rename project"
             confirm={{ label: 'Save', onPress: saveName, isDisabled: !name.success }}
-            isDismissible={text === currentName}
+            isDismissible={text === project.name}
             onShown={() => inputRef.current?.focus()}>
             <TextInput
                 ref={inputRef}

@@ -60,7 +60,7 @@ export function LicencesScreen(): ReactElement {
     return (
         <Screen hasBottomInset={false}>
             <ScreenHeader>
-                <HeaderTitle title="Open-source licences" />
+                <HeaderTitle title="Licences" />
             </ScreenHeader>
             <FlashList
                 data={licences}

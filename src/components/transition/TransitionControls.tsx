@@ -59,7 +59,7 @@ export function TransitionControls({ settings, onChange }: TransitionControlsPro
                 <ModeGuide />
             ) : (
                 <>
-                    <Panel style={tw`flex-row gap-6 px-4 pt-3`}>
+                    <Panel style={tw`flex-row gap-4 px-4 pt-3`}>
                         {MODE_SLIDERS[settings.mode].map(({ field, ...sliderProps }) => (
                             <SliderRow
                                 key={field}

@@ -1,6 +1,6 @@
 import { toMilliseconds, type TransitionSettings } from '@mosh-engine';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { PreviewStatus } from '@/components/player/PreviewStatus';
@@ -19,12 +19,16 @@ import {
     type Join,
     type TransitionRanges,
 } from '@/domain/transitionPreview';
-import { useIsCompact } from '@/hooks/useIsCompact';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { usePlayback } from '@/hooks/usePlayback';
 import { usePreview } from '@/hooks/usePreview';
 import { useStableValue } from '@/hooks/useStableValue';
 
 import { TickBar } from './TickBar';
+
+const MIN_STAGE_HEIGHT = 150;
+/** Everything below the picture, with the return slider shown. */
+const CONTROLS_HEIGHT = 406;
 
 function SourceThumbnail({ path, label }: { path: string; label: string }): ReactElement {
     return (
@@ -59,8 +63,9 @@ export function TransitionPlayer({
     const rangeName: keyof TransitionRanges =
         previewedTransition === transition ? 'join' : 'effect';
     const startMs = toMilliseconds(ranges.effect.start);
+    const [{ height }, handleLayout] = useLayoutSize();
     // A fixed height keeps the picture still when a change of mode adds or removes controls.
-    const stageHeight = useWindowDimensions().height * (useIsCompact() ? 0.25 : 0.32);
+    const stageHeight = Math.max(MIN_STAGE_HEIGHT, height - CONTROLS_HEIGHT);
 
     useEffect(() => {
         playback.seekTo(startMs);
@@ -79,7 +84,7 @@ export function TransitionPlayer({
     }
 
     return (
-        <>
+        <View onLayout={handleLayout} style={tw`flex-1`}>
             <VideoStage
                 aspectRatio={sequence.size.width / sequence.size.height}
                 style={{ height: stageHeight }}
@@ -92,20 +97,16 @@ export function TransitionPlayer({
                     <SourceThumbnail key="to" path={join.toClip.thumbnailPath} label="Motion" />,
                 ]}
                 overlay={<PreviewStatus preview={preview} sequence={sequence} />}>
-                <Pressable
-                    role="button"
-                    aria-label={
-                        isPlaying && rangeName === 'effect' ? 'Pause' : 'Play the whole transition'
-                    }
-                    onPress={toggleEffectPlayback}
-                    style={tw`flex-1`}
-                />
                 <VideoSurface
                     source={preview.file?.source ?? null}
                     posterPath={join.fromClip.lastFramePath}
                     playback={playback}
                     range={{ startMs, endMs: toMilliseconds(ranges[rangeName].end) }}
                     isLooping={rangeName === 'effect'}
+                    onPress={toggleEffectPlayback}
+                    pressLabel={
+                        isPlaying && rangeName === 'effect' ? 'Pause' : 'Play the whole transition'
+                    }
                 />
                 {!isPlaying && (
                     <View
@@ -136,6 +137,6 @@ export function TransitionPlayer({
                 onPress={playJoin}
                 style={tw`mx-4 mt-2`}
             />
-        </>
+        </View>
     );
 }

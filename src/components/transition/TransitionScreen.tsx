@@ -61,6 +61,7 @@ export function TransitionScreen({ project, clip }: ClipScreenProps): ReactEleme
     return (
         <Screen>
             <ScreenHeader
+                hasWideActions
                 actions={
                     joinCount > 1 && (
                         <Touchable onPress={applyToAll} style={tw`min-h-11 justify-center pr-2.5`}>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { type ColorName, tw } from '@/constants/theme';
-import { useIsCompact } from '@/hooks/useIsCompact';
+import { useIsCompact } from '@/hooks/useScreenSize';
 
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -44,7 +44,7 @@ export function OptionTiles<Value extends string>({
                         aria-checked={isSelected}
                         onPress={() => onChange(option.value)}
                         style={tw.style(
-                            'flex-1 items-center gap-1 rounded-panel border',
+                            'flex-1 items-center gap-1 rounded-panel border px-1',
                             paddingClass,
                             isSelected
                                 ? 'border-accent bg-accent/10'

@@ -45,7 +45,9 @@ export function Overlay({
                     aria-label="Dismiss"
                     style={tw`flex-1 bg-background`}
                     disabled={!isDismissible}
-                    onPress={onClose}
+                    // Unlike onPress, this ignores the release of the long press that opened the modal.
+                    onPressIn={onClose}
+                    onAccessibilityTap={onClose}
                 />
             }
             onBackButtonPress={isDismissible ? onClose : noop}

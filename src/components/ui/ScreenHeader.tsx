@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { tw } from '@/constants/theme';
-import { useIsCompact } from '@/hooks/useIsCompact';
+import { useIsCompact } from '@/hooks/useScreenSize';
 import { goBack } from '@/utils/navigation';
 
 import { AppText } from './AppText';
@@ -14,15 +14,18 @@ interface ScreenHeaderProps {
     backKind?: 'back' | 'close';
     /** Controls at the trailing edge. */
     actions?: ReactNode;
+    /** Reserves two touch targets on each side instead of one. */
+    hasWideActions?: boolean;
 }
 
 export function ScreenHeader({
     children,
     backKind = 'back',
     actions,
+    hasWideActions = false,
 }: ScreenHeaderProps): ReactElement {
     const isCompact = useIsCompact();
-    const sideStyle = tw.style('flex-row items-center', actions ? 'w-22' : 'w-11');
+    const sideStyle = tw.style('flex-row items-center', hasWideActions ? 'w-22' : 'w-11');
     return (
         <View style={tw.style('flex-row items-center px-1.5', isCompact ? 'min-h-12' : 'min-h-14')}>
             <View style={sideStyle}>

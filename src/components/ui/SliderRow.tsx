@@ -32,8 +32,14 @@ export function SliderRow({
     return (
         <View style={style}>
             <View style={tw`flex-row items-center justify-between gap-2`}>
-                {heading ?? <AppText aria-hidden>{sliderProps.label}</AppText>}
-                <AppText variant="monoSmall">{valueText}</AppText>
+                {heading ?? (
+                    <AppText aria-hidden numberOfLines={1} style={tw`shrink`}>
+                        {sliderProps.label}
+                    </AppText>
+                )}
+                <AppText variant="monoSmall" maxFontSizeMultiplier={1.1} style={tw`shrink-0`}>
+                    {valueText}
+                </AppText>
             </View>
             <Slider
                 {...sliderProps}

@@ -1,8 +1,16 @@
-import type { ReactElement } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { type ReactElement, useId, useRef } from 'react';
+import {
+    type GestureResponderEvent,
+    Pressable,
+    type PressableProps,
+    type StyleProp,
+    type ViewStyle,
+} from 'react-native';
 
 import { tw } from '@/constants/theme';
 import { playHaptic } from '@/services/haptics';
+
+import { isMisdirectedTap } from './doubleTapGuard';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
     onPress: () => void;
@@ -11,7 +19,18 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
 
 /** The base of every control: dims while pressed or disabled, and plays a haptic on press. */
 export function Touchable({ onPress, style, ...pressableProps }: TouchableProps): ReactElement {
+    const controlId = useId();
+    const ignoresNextPress = useRef(false);
+
+    function handlePressIn(event: GestureResponderEvent): void {
+        ignoresNextPress.current = isMisdirectedTap(controlId, event);
+    }
+
     function handlePress(): void {
+        if (ignoresNextPress.current) {
+            ignoresNextPress.current = false;
+            return;
+        }
         playHaptic('press');
         onPress();
     }
@@ -19,6 +38,7 @@ export function Touchable({ onPress, style, ...pressableProps }: TouchableProps)
     return (
         <Pressable
             role="button"
+            onPressIn={handlePressIn}
             onPress={handlePress}
             style={({ pressed }) => [
                 style,
