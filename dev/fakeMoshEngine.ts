@@ -1,7 +1,9 @@
 import {
+    getRequiredFreeBytes,
     type MoshEngine,
     MoshError,
     type MoshErrorCode,
+    planFrames,
     type RenderEvent,
     type RenderOptions,
     type RenderProgress,
@@ -45,6 +47,13 @@ function listProgressEvents(clips: RenderRequest['clips']): RenderProgress[] {
         value: index / (steps.length - 1),
         ...step,
     }));
+}
+
+function checkFreeSpace(files: AppFileSystem, request: RenderRequest): void {
+    const requiredBytes = getRequiredFreeBytes(request.bitrateBps, planFrames(request).frameCount);
+    if (files.getFreeBytes() < requiredBytes) {
+        throw new MoshError('NO_SPACE', `fewer than ${requiredBytes} bytes are free`);
+    }
 }
 
 /** A MoshEngine that encodes nothing: it emits each state, then copies `sampleAsset` or fails. */
@@ -107,6 +116,7 @@ export function createFakeMoshEngine({
         let result: RenderEvent;
         await renderMutex.acquire();
         try {
+            if (!request.previewOnly) checkFreeSpace(files, request);
             files.createDirectory(rootDirectory);
             files.openForWriting(partialPath).close();
             for (const event of listProgressEvents(request.clips)) {

@@ -1,4 +1,4 @@
-import { getRequiredFreeBytes, MoshError, toMoshError } from '@mosh-engine';
+import { MoshError, toMoshError } from '@mosh-engine';
 import { attempt } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
 import { createStore, type StoreApi } from 'zustand';
@@ -50,14 +50,6 @@ export function createExportStore({ engine, files, records }: Services): ExportS
         store.setState(({ job }) => ({ job: job && { ...job, ...changes } }));
     }
 
-    function checkFreeSpace(sequence: Sequence): void {
-        const requiredBytes = getRequiredFreeBytes(sequence.bitrateBps, sequence.plan.frameCount);
-        const freeBytes = files.getFreeBytes();
-        if (freeBytes < requiredBytes) {
-            throw new MoshError('NO_SPACE', `freeBytes is ${freeBytes}, expected ${requiredBytes}`);
-        }
-    }
-
     async function renderSequence(sequence: Sequence, signal: AbortSignal): Promise<string> {
         const request = createRenderRequest(sequence, files.documentDirectory, {
             previewOnly: false,
@@ -82,7 +74,6 @@ export function createExportStore({ engine, files, records }: Services): ExportS
         const outputPath = `${outputDirectory}/${getExportFileName(projectName)}`;
         try {
             files.deleteDirectory(getFinishedExportDirectory(files));
-            checkFreeSpace(sequence);
             const renderedPath = await renderSequence(sequence, signal);
             files.createDirectory(outputDirectory);
             await files.moveFile(renderedPath, outputPath);
