@@ -5,13 +5,8 @@ import { pickVideos } from './support/app';
 import { openCamera, recordTake } from './support/camera';
 import { saveDownload } from './support/downloads';
 import { test } from './support/fixtures';
-import {
-    createClip,
-    decodeFrame,
-    getFrameDifference,
-    getMeanColour,
-    probeFile,
-} from './support/videoFiles';
+import { createClip, decodeFrame, getMeanColour, summariseVideo } from './support/videoFiles';
+import { getDifference } from '../test/support/ffmpeg';
 
 const GUIDE_ONLY_STYLE = `
     body { visibility: hidden; background: black; }
@@ -87,9 +82,9 @@ test('the crop frame holds the last frame of the export', async ({ page }) => {
     await getButton(page, 'Render').click();
     const path = await saveDownload(page, () => getButton(page, 'Share').click());
 
-    const lastFrame = decodeFrame(path, probeFile(path).frameCount - 1);
+    const lastFrame = decodeFrame(path, summariseVideo(path).frameCount - 1);
     const expectedGuide = lastFrame.map((value) => Math.round(0.9 * value));
-    expect(getFrameDifference(guide, expectedGuide)).toBeLessThan(3);
+    expect(getDifference(guide, expectedGuide)).toBeLessThan(3);
 });
 
 test('Outline draws accent lines and none of the clip’s colour', async ({ page }) => {

@@ -21,13 +21,8 @@ import {
     waitForPreview,
 } from './support/actions';
 import { test } from './support/fixtures';
-import {
-    createClip,
-    decodeFrame,
-    getFrameDifference,
-    getMeanColour,
-    probeFile,
-} from './support/videoFiles';
+import { createClip, decodeFrame, getMeanColour, summariseVideo } from './support/videoFiles';
+import { getDifference } from '../test/support/ffmpeg';
 
 const JOIN_FRAME = 48;
 const DRAG_HOLD_MS = 800;
@@ -68,10 +63,8 @@ test('acceptance check 6: after a Flow join the colours of clip 1 move, with no 
     const moshedFrame = decodeFrame(previewPath, JOIN_FRAME + 12);
     const { red, blue } = getMeanColour(moshedFrame);
     expect(red).toBeGreaterThan(blue);
-    expect(getFrameDifference(moshedFrame, decodeFrame(previewPath, JOIN_FRAME))).toBeGreaterThan(
-        3,
-    );
-    expect(probeFile(previewPath).keyframeIndices).toEqual([0]);
+    expect(getDifference(moshedFrame, decodeFrame(previewPath, JOIN_FRAME))).toBeGreaterThan(3);
+    expect(summariseVideo(previewPath).keyframeIndices).toEqual([0]);
 });
 
 test('acceptance check 7: the clean picture of clip 2 returns 1 s after the join', async ({
@@ -87,12 +80,10 @@ test('acceptance check 7: the clean picture of clip 2 returns 1 s after the join
 
     const previewPath = await savePreview(page);
 
-    expect(
-        getFrameDifference(decodeFrame(previewPath, JOIN_FRAME + 22), cleanFrame),
-    ).toBeGreaterThan(20);
-    expect(getFrameDifference(decodeFrame(previewPath, JOIN_FRAME + 23), cleanFrame)).toBeLessThan(
-        2,
+    expect(getDifference(decodeFrame(previewPath, JOIN_FRAME + 22), cleanFrame)).toBeGreaterThan(
+        20,
     );
+    expect(getDifference(decodeFrame(previewPath, JOIN_FRAME + 23), cleanFrame)).toBeLessThan(2);
 });
 
 test('empty, truncated and non-video files are skipped while a valid one arrives', async ({
@@ -145,7 +136,7 @@ test('the preview keeps its position after an edit', async ({ page }) => {
 
     await setTransitionMode(page, 2, 'Stutter');
 
-    expect(probeFile(await savePreview(page)).frameCount).toBe(123);
+    expect(summariseVideo(await savePreview(page)).frameCount).toBe(123);
     await expect.poll(() => getVideoTime(page)).toBeCloseTo(3, 1);
 });
 
@@ -159,7 +150,7 @@ test('the preview shows the last of 50 quick edits', async ({ page }) => {
     }
     await getButton(page, 'Back').click();
 
-    expect(probeFile(await savePreview(page)).frameCount).toBe(119 + 3 * 7);
+    expect(summariseVideo(await savePreview(page)).frameCount).toBe(119 + 3 * 7);
 });
 
 test('a long GOP is scrubbed on a smaller proxy, and played at full size', async ({ page }) => {

@@ -12,7 +12,7 @@ import {
 } from './support/actions';
 import { saveDownload } from './support/downloads';
 import { test } from './support/fixtures';
-import { createClip, createScaledClip, decodeFrame, probeFile } from './support/videoFiles';
+import { createClip, createScaledClip, decodeFrame, summariseVideo } from './support/videoFiles';
 
 async function exportProject(page, optionNames = []) {
     await getButton(page, 'Export').click();
@@ -31,7 +31,7 @@ test('acceptance check 8: Square at High is a silent 1080 x 1080 H.264 MP4 at 24
     );
     await setTransitionMode(page, 2, 'Flow');
 
-    const output = probeFile(await exportProject(page, ['Square 1:1', 'High']));
+    const output = summariseVideo(await exportProject(page, ['Square 1:1', 'High']));
 
     expect(output).toMatchObject({
         codec: 'h264',
@@ -48,7 +48,7 @@ test('acceptance check 9: Portrait from 720p sources is 720 x 1280', async ({ pa
 
     const outputPath = await exportProject(page, ['Portrait 9:16']);
 
-    expect(probeFile(outputPath)).toMatchObject({ width: 720, height: 1280 });
+    expect(summariseVideo(outputPath)).toMatchObject({ width: 720, height: 1280 });
 });
 
 test('acceptance check 11: import, edit and export succeed offline', async ({ page, context }) => {
@@ -60,7 +60,7 @@ test('acceptance check 11: import, edit and export succeed offline', async ({ pa
     await setTransitionMode(page, 2, 'Flow');
     const outputPath = await exportProject(page);
 
-    expect(probeFile(outputPath)).toMatchObject({ frameCount: 95, keyframeIndices: [0] });
+    expect(summariseVideo(outputPath)).toMatchObject({ frameCount: 95, keyframeIndices: [0] });
 });
 
 test('an export after an unchanged preview encodes nothing and has the same pixels', async ({

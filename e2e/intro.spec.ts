@@ -10,7 +10,8 @@ import {
 } from './support/actions';
 import { openApp } from './support/app';
 import { test } from './support/fixtures';
-import { decodeFrame, getFrameDifference, probeFile } from './support/videoFiles';
+import { decodeFrame, summariseVideo } from './support/videoFiles';
+import { getDifference } from '../test/support/ffmpeg';
 
 test('acceptance check 1: "Try a demo" opens a copy of the demo, which Projects then lists', async ({
     page,
@@ -41,7 +42,7 @@ test('the demo plays a moshed render', async ({ page }) => {
     const previewPath = await savePreview(page);
 
     const cleanFrame = decodeFrame('assets/demo/dahlia.mp4', 25);
-    expect(getFrameDifference(decodeFrame(previewPath, 72), cleanFrame)).toBeGreaterThan(20);
-    expect(probeFile(previewPath).frameCount).toBe(338);
+    expect(getDifference(decodeFrame(previewPath, 72), cleanFrame)).toBeGreaterThan(20);
+    expect(summariseVideo(previewPath).frameCount).toBe(338);
     await expect(getVideo(page)).toHaveJSProperty('paused', false);
 });

@@ -11,7 +11,7 @@ import {
     savePreview,
 } from './support/actions';
 import { test } from './support/fixtures';
-import { probeFile } from './support/videoFiles';
+import { summariseVideo } from './support/videoFiles';
 
 test('acceptance check 10: duplicate, rename and delete leave one project that plays', async ({
     page,
@@ -33,7 +33,7 @@ test('acceptance check 10: duplicate, rename and delete leave one project that p
     await expect(getButton(page, /, edited /)).toHaveText([/Wet paint/]);
 
     await getButton(page, /^Wet paint,/).click();
-    expect(probeFile(await savePreview(page)).frameCount).toBe(120);
+    expect(summariseVideo(await savePreview(page)).frameCount).toBe(120);
     await expect(getVideo(page)).toHaveJSProperty('paused', false);
 });
 

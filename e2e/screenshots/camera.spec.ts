@@ -87,12 +87,13 @@ test('failed', async ({ page }) => {
 
 test('save failed', async ({ page }) => {
     await openCamera(page);
+    await startTake(page);
     await page.evaluate(() => {
         Storage.prototype.setItem = () => {
             throw new Error('the record store is read-only');
         };
     });
-    await recordTake(page);
+    await getButton(page, 'Stop recording').click();
     await captureWithText(page, 'Your take isn’t saved yet', 'save-failed');
 });
 

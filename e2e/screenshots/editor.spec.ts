@@ -155,4 +155,12 @@ test('clip detail', async ({ page }) => {
     await dragBy(page.getByRole('slider', { name: 'Out point' }), -316);
     await dragBy(page.getByRole('slider', { name: 'Position in the video' }), 120);
     await captureState(page, 'clip-zoomed-and-cropped');
+
+    await getButton(page, 'Back').click();
+    await page.evaluate(() => {
+        VideoDecoder.prototype.flush = () => new Promise(() => {});
+        VideoDecoder.prototype.decode = () => {};
+    });
+    await getClipCards(page).first().click();
+    await captureState(page, 'clip-strip-loading');
 });

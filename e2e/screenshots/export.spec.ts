@@ -8,6 +8,7 @@ import {
     restartApp,
     setInBackground,
     waitForPreview,
+    waitPastDoubleTap,
 } from '../support/actions';
 import { test } from '../support/fixtures';
 import { captureState } from '../support/screenshots';
@@ -33,6 +34,7 @@ test('export progress and failures', async ({ page }) => {
     await waitForPreview(page);
     await getButton(page, 'Export').click();
     await renderExport(page);
+    await waitPastDoubleTap(page);
     await getButton(page, 'Save to gallery').click();
     await captureState(page, 'export-save-denied');
 
@@ -42,6 +44,7 @@ test('export progress and failures', async ({ page }) => {
     await captureState(page, 'export-rendering');
     await setInBackground(page, true);
     await captureState(page, 'export-paused');
+    await getButton(page, 'Cancel').click();
 
     await restartApp(page, ['export-fails']);
     await getButton(page, 'Render').click();

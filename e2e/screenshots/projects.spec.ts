@@ -2,6 +2,7 @@ import {
     getButton,
     getVisibleText,
     openDemo,
+    openEmptyProject,
     openProjectSheet,
     restartApp,
     waitForPreview,
@@ -80,4 +81,23 @@ test('unknown project', async ({ page }) => {
     await getButton(page, 'Skip').click();
     await openApp(page, { path: '/project/unknown' });
     await captureState(page, 'not-found');
+});
+
+test('error boundary', async ({ page, pageProblems }) => {
+    await openEmptyProject(page);
+    await page.addStyleTag({
+        content: '#error-overlay, #error-toast { display: none !important }',
+    });
+    await page.evaluate(() => {
+        const { hasOwn } = Object;
+        // Fails the Editor's project lookup, whose key is a UUID.
+        Object.hasOwn = (object, key) => {
+            if (location.pathname.endsWith(`/project/${String(key)}`)) throw new Error('injected');
+            return hasOwn(object, key);
+        };
+    });
+    await getButton(page, 'Camera').click();
+    await getButton(page, 'Go to projects').waitFor();
+    await captureState(page, 'error-boundary');
+    pageProblems.splice(0);
 });

@@ -28,6 +28,11 @@ export function getVideo(page: Page) {
     return page.getByTestId('current-layer').locator('video').filter({ visible: true });
 }
 
+/** The app ignores a tap that follows another at the same position within 350 ms. */
+export function waitPastDoubleTap(page: Page) {
+    return page.waitForTimeout(400);
+}
+
 export async function openDemo(page: Page, scenarios: Scenario[] = []) {
     await openApp(page, { scenarios });
     await getButton(page, 'Try a demo').click();
@@ -38,6 +43,7 @@ export async function openEmptyProject(page: Page, scenarios: Scenario[] = []) {
     await openApp(page, { scenarios });
     await getButton(page, 'Skip').click();
     await getButton(page, 'New project').click();
+    await waitPastDoubleTap(page);
 }
 
 /** Restarts the app on the current route. */

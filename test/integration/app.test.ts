@@ -9,7 +9,7 @@ import { getErrorCode } from '@/domain/errors';
 import { getSequence } from '@/domain/sequence';
 import { createStores } from '@/stores/createStores';
 
-import { decodeFrameHashes } from './support/ffmpeg';
+import { decodeFrameHashes } from '../support/ffmpeg';
 import { describeWithVideos, getVideoPath } from './support/referenceMaterial';
 import { createMemoryRecordStore } from '../../dev/memoryRecordStore';
 import { ffmpegTranscoder } from '../../dev/node/ffmpegTranscoder';

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { planFrames } from '@mosh-engine';
 import { range } from 'es-toolkit';
 
-import { decodeFrameHashes, writeVideo } from './support/ffmpeg';
+import { decodeFrameHashes, writeVideo } from '../support/ffmpeg';
 import { describeWithVideos, expectValidExport, getVideoPath } from './support/referenceMaterial';
 import {
     buildRequest,

@@ -1,6 +1,6 @@
 import { MoshError } from '@mosh-engine';
 
-import { decodeFrameHashes, decodeThumbnails, getDifference, probeFile } from './support/ffmpeg';
+import { decodeFrameHashes, decodeThumbnails, getDifference, probeFile } from '../support/ffmpeg';
 import { expectValidExport } from './support/referenceMaterial';
 import {
     buildRequest,

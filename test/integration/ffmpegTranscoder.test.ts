@@ -2,7 +2,7 @@ import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 
 import { range } from 'es-toolkit';
 
-import { decodeThumbnails, getDifference, probeFile, runFfmpeg } from './support/ffmpeg';
+import { decodeThumbnails, getDifference, probeFile, runFfmpeg } from '../support/ffmpeg';
 import { createPath, encodeSegment, extractFrame, generateVideo } from './support/workspace';
 import { ffmpegTranscoder } from '../../dev/node/ffmpegTranscoder';
 

@@ -6,7 +6,7 @@ import {
     getDifference,
     probeFile,
     writeVideo,
-} from './support/ffmpeg';
+} from '../support/ffmpeg';
 import { describeWithVideos, expectValidExport, getVideoPath } from './support/referenceMaterial';
 import {
     buildRequest,

@@ -1,4 +1,4 @@
-import { decodeThumbnails, getDifference, probeFile } from './support/ffmpeg';
+import { decodeThumbnails, getDifference, probeFile } from '../support/ffmpeg';
 import { describeWithVideos, getVideoPath } from './support/referenceMaterial';
 import { encodeSegment, extractFrame } from './support/workspace';
 import { ffmpegTranscoder } from '../../dev/node/ffmpegTranscoder';

@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 
 import { scripts } from '../../package.json';
-import { decodeFrameHashes } from './support/ffmpeg';
+import { decodeFrameHashes } from '../support/ffmpeg';
 import { expectValidExport } from './support/referenceMaterial';
 import { buildRequest, createClip, createDirectory, generateVideo } from './support/workspace';
 

@@ -1,7 +1,7 @@
 import { spawnSync } from 'node:child_process';
 import { resolve } from 'node:path';
 
-import { decodeFrameHashes, probeFile } from './ffmpeg';
+import { decodeFrameHashes, probeFile } from '../../support/ffmpeg';
 
 const TEST_VIDEOS_DIRECTORY = process.env.TEST_VIDEOS_DIRECTORY;
 const EXPORT_CHECKER = process.env.EXPORT_CHECKER;

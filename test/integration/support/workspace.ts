@@ -5,9 +5,9 @@ import { join } from 'node:path';
 
 import { createMoshEngine } from '@mosh-engine';
 
-import { writeVideo } from './ffmpeg';
 import { ffmpegTranscoder } from '../../../dev/node/ffmpegTranscoder';
 import { createNodeFileSystem } from '../../../dev/node/nodeFileSystem';
+import { writeVideo } from '../../support/ffmpeg';
 
 export * from '../../../modules/mosh-engine/src/__tests__/renderSupport';
 
