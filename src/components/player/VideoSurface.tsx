@@ -49,47 +49,45 @@ export function VideoSurface({
     const isInForeground = useIsInForeground();
     const isScrubbing = useStore(playback, (state) => state.isScrubbing);
     const currentSource = isScrubbing && scrubSource ? scrubSource : source;
+    // Bottom to top. A layer never changes its order, since that would detach its native view.
     const layerSources = uniqBy(
-        compact([scrubSource, currentSource, shownSource]),
+        compact([scrubSource, shownSource, currentSource]),
         ({ key }) => key,
-    ).filter(({ key }) => key !== failedKey);
+    )
+        .filter(({ key }) => key !== failedKey)
+        .reverse();
 
     function handleError(failedSource: VideoSource): void {
         setFailedKey(failedSource.key);
         if (failedSource.key === shownSource?.key) setShownSource(null);
     }
 
+    function renderLayer(layerSource: VideoSource): ReactElement {
+        const isCurrent = layerSource.key === currentSource?.key;
+        const isShown = layerSource.key === shownSource?.key;
+        return (
+            <View
+                key={layerSource.key}
+                testID={isCurrent && isShown ? 'current-layer' : 'other-layer'}
+                collapsable={false}
+                style={[tw`absolute inset-0`, { opacity: isCurrent || isShown ? 1 : 0 }]}>
+                <VideoLayer
+                    source={layerSource}
+                    playback={playback}
+                    range={range}
+                    isLooping={isLooping}
+                    isActive={isCurrent && isFocused && isInForeground}
+                    onReady={() => setShownSource(layerSource)}
+                    onError={() => handleError(layerSource)}
+                />
+            </View>
+        );
+    }
+
     return (
         <>
-            <View aria-hidden style={[tw`absolute inset-0 z-0`, { pointerEvents: 'none' }]}>
-                {layerSources.map((layerSource) => (
-                    <View
-                        key={layerSource.key}
-                        testID={
-                            layerSource.key === currentSource?.key &&
-                            layerSource.key === shownSource?.key
-                                ? 'current-layer'
-                                : undefined
-                        }
-                        style={tw.style(
-                            'absolute inset-0',
-                            layerSource.key === shownSource?.key && 'z-10',
-                        )}>
-                        <VideoLayer
-                            source={layerSource}
-                            playback={playback}
-                            range={range}
-                            isLooping={isLooping}
-                            isActive={
-                                layerSource.key === currentSource?.key &&
-                                isFocused &&
-                                isInForeground
-                            }
-                            onReady={() => setShownSource(layerSource)}
-                            onError={() => handleError(layerSource)}
-                        />
-                    </View>
-                ))}
+            <View aria-hidden style={[tw`absolute inset-0`, { pointerEvents: 'none' }]}>
+                {layerSources.map(renderLayer)}
                 {!shownSource && posterPath !== null && (
                     <MediaImage path={posterPath} style={tw`absolute inset-0`} />
                 )}
