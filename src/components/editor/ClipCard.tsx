@@ -65,6 +65,8 @@ export function ClipCard({ clip, size, selection }: ClipCardProps): ReactElement
             // A hold starts a drag, and must not also open the clip on release.
             onLongPress={noop}
             delayLongPress={DRAG_DELAY_MS}
+            // A dimmed card would be translucent as it lifts.
+            pressedStyle={tw`scale-95`}
             style={size}>
             {isSelected && (
                 <View style={tw`absolute -inset-1 rounded-panel border-2 border-text`} />

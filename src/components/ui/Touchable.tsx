@@ -12,13 +12,22 @@ import { playHaptic } from '@/services/haptics';
 
 import { isMisdirectedTap } from './doubleTapGuard';
 
+const DIMMED_STYLE = tw`opacity-60`;
+
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
     onPress: () => void;
     style?: StyleProp<ViewStyle>;
+    /** Replaces the dimming while pressed. */
+    pressedStyle?: StyleProp<ViewStyle>;
 }
 
 /** The base of every control: dims while pressed or disabled, and plays a haptic on press. */
-export function Touchable({ onPress, style, ...pressableProps }: TouchableProps): ReactElement {
+export function Touchable({
+    onPress,
+    style,
+    pressedStyle = DIMMED_STYLE,
+    ...pressableProps
+}: TouchableProps): ReactElement {
     const controlId = useId();
     const ignoresNextPress = useRef(false);
 
@@ -42,7 +51,7 @@ export function Touchable({ onPress, style, ...pressableProps }: TouchableProps)
             onPress={handlePress}
             style={({ pressed }) => [
                 style,
-                pressed && tw`opacity-60`,
+                pressed && pressedStyle,
                 pressableProps.disabled && tw`opacity-35`,
             ]}
             {...pressableProps}
