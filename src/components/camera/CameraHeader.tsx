@@ -48,12 +48,9 @@ export function CameraHeader({
 }: CameraHeaderProps): ReactElement {
     if (recorderStatus === 'recording') return <RecordingTimer />;
     if (recorderStatus === 'saving') return <StatusPill text="Saving your take…" />;
-    // Unlike padding, it shrinks to fit large text on a narrow screen.
-    const margin = <View style={tw`w-3 shrink`} />;
     return (
         <View>
-            <View style={tw`mt-3 flex-row items-center`}>
-                {margin}
+            <View style={tw`mt-3 flex-row items-center px-3`}>
                 <SegmentedControl
                     label="Guide"
                     options={GUIDE_OPTIONS}
@@ -63,7 +60,6 @@ export function CameraHeader({
                     style={tw`mr-auto bg-background/90`}
                 />
                 <Button isSmall label="Done" variant="inverse" onPress={goBack} />
-                {margin}
             </View>
             {suggestsRotation && <StatusPill text="Turn your phone to fill the frame" />}
         </View>

@@ -51,7 +51,7 @@ export function ExportResult({ project, sequence, outputPath }: ExportResultProp
                 <View style={tw`items-center gap-1 px-4`}>
                     <View style={tw`flex-row items-center gap-2`}>
                         <Icon name="checkmark-circle" size={24} color="accent" />
-                        <AppText role="heading" variant="title">
+                        <AppText role="heading" variant="title" maxFontSizeMultiplier={1.15}>
                             Your video is ready
                         </AppText>
                     </View>

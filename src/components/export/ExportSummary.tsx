@@ -10,8 +10,10 @@ import { describeLimitingClip, findLimitingClip } from '@/domain/exportSettings'
 import { formatBytes, formatSize, formatTimecode } from '@/domain/format';
 import type { Clip, Project } from '@/domain/project';
 import type { Sequence } from '@/domain/sequence';
+import { useIsNarrow } from '@/hooks/useScreenSize';
 
 export function ExportSummary({ sequence }: { sequence: Sequence }): ReactElement {
+    const isNarrow = useIsNarrow();
     const estimatedBytes = estimateOutputBytes(sequence.bitrateBps, sequence.plan.frameCount);
     const columns: Record<string, string>[] = [
         { Resolution: formatSize(sequence.size), Format: 'H.264 MP4' },
@@ -19,7 +21,7 @@ export function ExportSummary({ sequence }: { sequence: Sequence }): ReactElemen
         { 'Estimated size': formatBytes(estimatedBytes), Sound: 'Silent' },
     ];
     return (
-        <View style={tw`flex-row justify-between gap-2 px-4 py-1.5`}>
+        <View style={tw.style('flex-row justify-between gap-2 py-1.5', isNarrow ? 'px-1' : 'px-4')}>
             {columns.map((column, columnIndex) => (
                 <View key={columnIndex} style={tw`shrink gap-2.5`}>
                     {Object.entries(column).map(([label, value]) => (

@@ -43,7 +43,7 @@ export function IntroScreen(): ReactElement {
             </View>
             <View style={tw`px-6`}>
                 <Button
-                    label={demoCreation.isRunning ? 'Copying the demo…' : 'Try a demo'}
+                    label={demoCreation.isRunning ? 'Copying demo…' : 'Try a demo'}
                     isBusy={demoCreation.isRunning}
                     onPress={demoCreation.run}
                 />

@@ -89,7 +89,7 @@ export function UnreadableTile({ project, onPress }: UnreadableTileProps): React
             </CoverFrame>
             <TileCaption
                 title="Can’t be opened"
-                detail={needsUpdate ? 'Update Meltframe' : 'Its clips are kept'}
+                detail={needsUpdate ? 'Update the app' : 'Its clips are kept'}
             />
         </Touchable>
     );

@@ -30,7 +30,7 @@ function LinkRow({
     return (
         <Touchable
             onPress={() => router.navigate(href)}
-            style={tw`min-h-14 flex-row items-center gap-3 px-4`}>
+            style={tw`min-h-14 flex-row items-center gap-3 px-4 py-2`}>
             <Icon name={icon} />
             <AppText style={tw`flex-1`}>{label}</AppText>
             <Icon name="chevron-forward" size={18} color="textMuted" />

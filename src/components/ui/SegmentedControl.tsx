@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { tw } from '@/constants/theme';
+import { useIsNarrow } from '@/hooks/useScreenSize';
 
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -24,6 +25,7 @@ export function SegmentedControl<Value extends string>({
     disabled,
     style,
 }: SegmentedControlProps<Value>): ReactElement {
+    const isNarrow = useIsNarrow();
     return (
         <View
             role="radiogroup"
@@ -38,10 +40,11 @@ export function SegmentedControl<Value extends string>({
                         aria-checked={isSelected}
                         disabled={disabled}
                         onPress={() => onChange(option.value)}
-                        style={tw`h-11 grow py-1`}>
+                        style={tw`h-11 min-w-11 grow py-1`}>
                         <View
                             style={tw.style(
-                                'flex-1 items-center justify-center rounded-full px-3.5',
+                                'flex-1 items-center justify-center rounded-full',
+                                isNarrow ? 'px-2.5' : 'px-3.5',
                                 isSelected ? 'bg-border' : 'bg-transparent',
                             )}>
                             <AppText
