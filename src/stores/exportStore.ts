@@ -1,4 +1,4 @@
-import { MoshError, toMoshError } from '@mosh-engine';
+import { toMoshError, waitForRender } from '@mosh-engine';
 import { attempt } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
 import { createStore, type StoreApi } from 'zustand';
@@ -50,16 +50,13 @@ export function createExportStore({ engine, files, records }: Services): ExportS
         store.setState(({ job }) => ({ job: job && { ...job, ...changes } }));
     }
 
-    async function renderSequence(sequence: Sequence, signal: AbortSignal): Promise<string> {
+    function renderSequence(sequence: Sequence, signal: AbortSignal): Promise<string> {
         const request = createRenderRequest(sequence, files.documentDirectory, {
             previewOnly: false,
         });
-        for await (const event of engine.render(request, { signal })) {
-            if (event.type === 'done') return event.path;
-            if (event.type === 'error') throw new MoshError(event.code, event.message);
-            updateJob({ state: event.state, progress: event.value, clipIndex: event.clipIndex });
-        }
-        throw new MoshError('CANCELLED', 'The render ended without a done or error event');
+        return waitForRender(engine.render(request, { signal }), ({ state, value, clipIndex }) =>
+            updateJob({ state, progress: value, clipIndex }),
+        );
     }
 
     async function startExport(sequence: Sequence, projectName: string): Promise<void> {
