@@ -5,24 +5,24 @@ import { getFileName, getProjectDirectory, toAbsolutePath } from './paths';
 
 const COVER_MAX_SIZE = 960;
 
-/** Writes a frame of a preview as the project's cover, and returns the cover's relative path. */
-export async function writeCover(
+/** A preview's file name identifies its content, so an equal path means an equal cover. */
+export function getPreviewCoverPath(projectId: string, previewPath: string): string {
+    return `${getProjectDirectory(projectId)}/cover-${getFileName(previewPath)}.jpg`;
+}
+
+/** Writes the preview's frame at `timeMs` to the relative path `coverPath`. */
+export function writeCover(
     { files, transcoder }: Services,
-    project: Project,
     previewPath: string,
     timeMs: number,
-): Promise<string> {
-    // A preview's file name identifies its content.
-    const coverPath = `${getProjectDirectory(project.id)}/cover-${getFileName(previewPath)}.jpg`;
-    if (coverPath !== project.thumbnailPath) {
-        await transcoder.extractFrame({
-            sourcePath: previewPath,
-            outputPath: toAbsolutePath(files, coverPath),
-            timeMs,
-            maxSize: COVER_MAX_SIZE,
-        });
-    }
-    return coverPath;
+    coverPath: string,
+): Promise<void> {
+    return transcoder.extractFrame({
+        sourcePath: previewPath,
+        outputPath: toAbsolutePath(files, coverPath),
+        timeMs,
+        maxSize: COVER_MAX_SIZE,
+    });
 }
 
 /** Deletes the covers, thumbnails and last frames that later edits replaced. */

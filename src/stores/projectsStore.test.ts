@@ -8,6 +8,7 @@ import {
     restartStores,
     startWithProject,
 } from '../../test/support/storedProjects';
+import { writeCachedVideo } from '../../test/support/testServices';
 
 const TWO_CLIPS = { videos: [{}, {}], transitions: [{ mode: 'stutter' }] };
 
@@ -32,6 +33,17 @@ it('copies the demo with its trims and transitions', async () => {
         clips: [2000, 4000, 4000, 3000].map((trimOutMs) => ({ trimOutMs })),
         transitions: [{ mode: 'flow' }, { mode: 'repeat' }, { mode: 'stutter' }],
     });
+});
+
+it('does not write the record again for the cover of an unchanged preview', async () => {
+    const { services, projects, project } = await startWithProject(TWO_CLIPS);
+    const previewPath = writeCachedVideo(services.files).path;
+    const setRecord = jest.spyOn(services.records, 'setRecord');
+
+    await projects.updateCover(project.id, previewPath, 0);
+    await projects.updateCover(project.id, previewPath, 0);
+
+    expect(setRecord).toHaveBeenCalledTimes(1);
 });
 
 it('gives a duplicate the same frame plan', async () => {

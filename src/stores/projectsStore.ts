@@ -13,7 +13,7 @@ import {
     scheduleDeletion,
 } from '@/storage/pendingDeletions';
 import { copyProjectContent } from '@/storage/projectCopy';
-import { writeCover } from '@/storage/projectImages';
+import { getPreviewCoverPath, writeCover } from '@/storage/projectImages';
 import {
     deleteProjectRecord,
     type LoadedProjects,
@@ -102,8 +102,10 @@ export function createProjectsStore(services: Services, settings: SettingsStore)
 
     function updateCover(projectId: string, previewPath: string, timeMs: number): Promise<void> {
         return runLocked(projectId, async () => {
-            const path = await writeCover(services, getProject(projectId), previewPath, timeMs);
-            updateProject(projectId, (project) => ({ ...project, thumbnailPath: path }));
+            const thumbnailPath = getPreviewCoverPath(projectId, previewPath);
+            if (thumbnailPath === getProject(projectId).thumbnailPath) return;
+            await writeCover(services, previewPath, timeMs, thumbnailPath);
+            updateProject(projectId, (current) => ({ ...current, thumbnailPath }));
         });
     }
 
