@@ -14,6 +14,7 @@ import { Mutex, noop, sumBy } from 'es-toolkit';
 import { sha256 } from 'js-sha256';
 
 import type { AppFileSystem } from '@/services/types';
+import { getEngineDirectories } from '@/storage/cache';
 
 export interface FakeEngineSettings {
     /** Time after each progress event. With 0, the default, a render uses no timer. */
@@ -65,7 +66,7 @@ export function createFakeMoshEngine({
     const rootDirectory = `${files.cacheDirectory}/fake-engine`;
     const partialPath = `${rootDirectory}/render.partial`;
     const previewDirectory = `${rootDirectory}/previews`;
-    const exportDirectory = `${files.cacheDirectory}/exports`;
+    const { exportDirectory } = getEngineDirectories(files);
     const renderMutex = new Mutex();
     let previewController: AbortController | undefined;
     let exportCount = 0;

@@ -2,6 +2,7 @@ import sampleClip from '@assets/intro/melt.mp4';
 import { createMoshEngine, type MoshEngine, type VideoTranscoder } from '@mosh-engine';
 
 import type { AppFileSystem, Services } from '@/services/types';
+import { getEngineDirectories } from '@/storage/cache';
 
 import { createFakeMoshEngine } from '../fakeMoshEngine';
 import { createDemoCamera } from './camera';
@@ -40,8 +41,7 @@ function createEngine(
     return createMoshEngine({
         files,
         transcoder,
-        cacheDirectory: `${files.cacheDirectory}/engine`,
-        exportDirectory: `${files.cacheDirectory}/exports`,
+        ...getEngineDirectories(files),
     });
 }
 

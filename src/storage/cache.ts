@@ -2,8 +2,18 @@ import { sumBy } from 'es-toolkit';
 
 import type { AppFileSystem, Services } from '@/services/types';
 
-// Where the engine, expo-image-picker and expo-video-thumbnails write, below the cache directory.
-const TEMPORARY_DIRECTORY_NAMES = ['exports', 'ImagePicker', 'VideoThumbnails'];
+// Where expo-image-picker and expo-video-thumbnails write, below the cache directory.
+const TEMPORARY_DIRECTORY_NAMES = ['ImagePicker', 'VideoThumbnails'];
+
+export function getEngineDirectories(files: AppFileSystem): {
+    cacheDirectory: string;
+    exportDirectory: string;
+} {
+    return {
+        cacheDirectory: `${files.cacheDirectory}/engine`,
+        exportDirectory: `${files.cacheDirectory}/exports`,
+    };
+}
 
 export function getFinishedExportDirectory(files: AppFileSystem): string {
     return `${files.cacheDirectory}/finished-export`;
@@ -30,6 +40,7 @@ export function clearCache({ files, engine }: Services): void {
 
 /** Deletes what an earlier run left behind. Call it only at start-up. */
 export function deleteTemporaryFiles(files: AppFileSystem): void {
+    files.deleteDirectory(getEngineDirectories(files).exportDirectory);
     for (const name of TEMPORARY_DIRECTORY_NAMES)
         files.deleteDirectory(`${files.cacheDirectory}/${name}`);
     for (const directory of listClearableDirectories(files)) files.deleteDirectory(directory);

@@ -1,6 +1,8 @@
 import { createMoshEngine } from '@mosh-engine';
 import { nativeTranscoder } from '@mosh-engine/native';
 
+import { getEngineDirectories } from '@/storage/cache';
+
 import type { Services } from '../types';
 import { Viewfinder } from './camera';
 import { createFileSystem } from './files';
@@ -20,8 +22,7 @@ export function createDeviceServices(): Services {
         engine: createMoshEngine({
             files,
             transcoder: nativeTranscoder,
-            cacheDirectory: `${files.cacheDirectory}/engine`,
-            exportDirectory: `${files.cacheDirectory}/exports`,
+            ...getEngineDirectories(files),
             // React Native delays a timer until the next display frame, which would idle the splice.
             waitForNextTask: () => new Promise((resolve) => requestIdleCallback(resolve)),
         }),
