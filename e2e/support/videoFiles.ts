@@ -3,7 +3,12 @@ import { basename } from 'node:path';
 import { test } from '@playwright/test';
 import { mean } from 'es-toolkit';
 
-import { decodeThumbnails, probeFile, writeVideo } from '../../test/support/ffmpeg';
+import {
+    decodeThumbnails,
+    listKeyframeIndices,
+    probeFile,
+    writeVideo,
+} from '../../test/support/ffmpeg';
 
 /**
  * Writes a moving test pattern at 30 fps with an audio track, and returns its path. `colour` is an
@@ -41,7 +46,7 @@ export function summariseVideo(path: string) {
         frameRate: video.avg_frame_rate,
         bitrateMbps: video.bit_rate / 1e6,
         frameCount: packets.length,
-        keyframeIndices: packets.flatMap(({ flags }, index) => (flags.includes('K') ? index : [])),
+        keyframeIndices: listKeyframeIndices(packets),
         hasAudio: streams.some((stream) => stream.codec_type === 'audio'),
     };
 }

@@ -1,5 +1,4 @@
-import { copyFileSync, mkdirSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { copyFileSync, mkdirSync, readdirSync } from 'node:fs';
 import { basename, join } from 'node:path';
 
 import { createMoshEngine, DEFAULT_TRANSITION } from '@mosh-engine';
@@ -7,24 +6,19 @@ import { createMoshEngine, DEFAULT_TRANSITION } from '@mosh-engine';
 import { setAllTransitions } from '@/domain/edits';
 import { getErrorCode } from '@/domain/errors';
 import { getSequence } from '@/domain/sequence';
+import { getEngineDirectories } from '@/storage/cache';
 import { createStores } from '@/stores/createStores';
 
 import { decodeFrameHashes } from '../support/ffmpeg';
 import { describeWithVideos, getVideoPath } from './support/referenceMaterial';
+import { createDirectory } from './support/workspace';
 import { createMemoryRecordStore } from '../../dev/memoryRecordStore';
 import { ffmpegTranscoder } from '../../dev/node/ffmpegTranscoder';
 import { createNodeFileSystem } from '../../dev/node/nodeFileSystem';
 
-let directory;
-
-beforeEach(() => {
-    directory = mkdtempSync(join(tmpdir(), 'meltframe-app-'));
-});
-
-afterEach(() => rmSync(directory, { recursive: true }));
-
 /** Imports `paths` into a new project, with the app's stores on the real engine. */
 async function importProject(paths) {
+    const directory = createDirectory();
     const cacheDirectory = join(directory, 'cache');
     const files = {
         ...createNodeFileSystem(directory),
@@ -32,12 +26,7 @@ async function importProject(paths) {
         cacheDirectory,
     };
     const transcoder = ffmpegTranscoder;
-    const engine = createMoshEngine({
-        files,
-        transcoder,
-        cacheDirectory: join(cacheDirectory, 'engine'),
-        exportDirectory: join(cacheDirectory, 'exports'),
-    });
+    const engine = createMoshEngine({ files, transcoder, ...getEngineDirectories(files) });
     const stores = createStores({ files, transcoder, engine, records: createMemoryRecordStore() });
     const projectId = stores.projects.createProject().id;
     mkdirSync(cacheDirectory, { recursive: true });
@@ -47,11 +36,11 @@ async function importProject(paths) {
         return { path, fileName: basename(sourcePath) };
     });
     const skippedVideos = await stores.imports.importVideos(projectId, videos);
-    return { ...stores, files, projectId, skippedVideos };
+    return { ...stores, files, directory, projectId, skippedVideos };
 }
 
 it('leaves no project or partial file after a project is deleted during its export', async () => {
-    const { projects, exporter, files, projectId } = await importProject([
+    const { projects, exporter, files, directory, projectId } = await importProject([
         'assets/demo/sunset.mp4',
         'assets/demo/dahlia.mp4',
     ]);

@@ -37,6 +37,10 @@ export function probeFile(path) {
     );
 }
 
+export function listKeyframeIndices(packets) {
+    return packets.flatMap(({ flags }, index) => (flags.includes('K') ? [index] : []));
+}
+
 export function decodeFrameHashes(path) {
     const report = runFfmpeg`-i ${path} -map 0:v -fps_mode passthrough -f framemd5 -`.toString();
     return [...report.matchAll(/^0,.* (\w+)$/gm)].map((match) => match[1]);

@@ -1,7 +1,7 @@
 import { spawnSync } from 'node:child_process';
 import { resolve } from 'node:path';
 
-import { decodeFrameHashes, probeFile } from '../../support/ffmpeg';
+import { decodeFrameHashes, listKeyframeIndices, probeFile } from '../../support/ffmpeg';
 
 const TEST_VIDEOS_DIRECTORY = process.env.TEST_VIDEOS_DIRECTORY;
 const EXPORT_CHECKER = process.env.EXPORT_CHECKER;
@@ -19,8 +19,6 @@ export function expectValidExport(path, expected) {
         expect(`${stdout}${stderr}`).toMatch(/^ok /);
         return;
     }
-    const { packets } = probeFile(path);
-    const keyframes = packets.flatMap(({ flags }, index) => (flags.includes('K') ? [index] : []));
-    expect(keyframes).toEqual(expected.keyframes);
+    expect(listKeyframeIndices(probeFile(path).packets)).toEqual(expected.keyframes);
     expect(decodeFrameHashes(path)).toHaveLength(expected.frames);
 }
